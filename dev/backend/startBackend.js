@@ -1,0 +1,15 @@
+import { LOOPBACK_HOST } from '../ports.js';
+import { startEmulators } from './emulators.js';
+import { startMailServer } from './mailServer.js';
+import { requireFreePorts, requireProgram } from './prerequisites.js';
+
+/** Starts the Auth, Firestore and Functions emulators and the local SMTP server. */
+export async function startBackend({ host = LOOPBACK_HOST, ports, dataDirectory, onMail }) {
+  requireProgram('java', 'Install Java 17 or later.');
+  requireProgram('firebase', 'Install the Firebase CLI: npm install -g firebase-tools@14');
+  await requireFreePorts(host, ports);
+
+  const emulators = await startEmulators({ host, ports, dataDirectory });
+  const mailServer = await startMailServer({ port: ports.smtp, onMail });
+  return { exited: emulators.exited, stop: () => Promise.all([emulators.stop(), mailServer.stop()]) };
+}

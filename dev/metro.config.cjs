@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config.cjs');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [productionConfig.projectRoot];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+
+module.exports = config;

@@ -1,0 +1,3 @@
+export function isBannerShown({ active, activeFrom, activeTo }, today) {
+  return active && activeFrom <= today && today <= activeTo;
+}

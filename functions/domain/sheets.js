@@ -1,0 +1,51 @@
+import { LIMITS } from './limits.js';
+
+export function getSheetId({ batchId, examSetId, date }) {
+  return examSetId ?? `general-${batchId}-${date}`;
+}
+
+export function getEvaluationId(sheetId, studentId) {
+  return `${sheetId}_${studentId}`;
+}
+
+export function buildExamSheet({ id, batchId, title, date, totalMarks, split, pendingSaveId }) {
+  return { id, examSetId: id, batchId, title, date, totalMarks, split, pendingSaveId };
+}
+
+export function buildGeneralSheet({ batchId, date }) {
+  return {
+    id: getSheetId({ batchId, examSetId: null, date }),
+    examSetId: null,
+    batchId,
+    title: 'General evaluation',
+    date,
+    totalMarks: LIMITS.generalTotalMarks,
+    split: null,
+  };
+}
+
+/** Returns the sheet of `evaluation`, or null when its exam set is not in `examSetsById`. */
+export function findSheet(evaluation, examSetsById) {
+  if (!evaluation.examSetId) return buildGeneralSheet(evaluation);
+  const examSet = examSetsById.get(evaluation.examSetId);
+  return examSet ? buildExamSheet(examSet) : null;
+}
+
+export function sortSheetsByDate(sheets) {
+  return [...sheets].sort(
+    (first, second) =>
+      first.date.localeCompare(second.date) ||
+      first.title.localeCompare(second.title, 'en', { numeric: true }),
+  );
+}
+
+/**
+ * Returns the `members` (a list) who were in the batch on `date`. The first students to join
+ * count from any date, because an institute imports them after its classes have begun.
+ */
+export function listExpectedMembers(members, date) {
+  const [firstJoinDate] = members.map((member) => member.joinedOn).sort();
+  return members.filter(
+    ({ joinedOn, leftOn }) => (joinedOn <= date || joinedOn === firstJoinDate) && (!leftOn || leftOn > date),
+  );
+}

@@ -1,0 +1,3 @@
+export default async function stopServerTests() {
+  await globalThis.stopTestBackend();
+}

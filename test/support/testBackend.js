@@ -1,0 +1,32 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { LOCAL_DIRECTORY } from '../../dev/backend/environment.js';
+import { isPortFree } from '../../dev/backend/prerequisites.js';
+import { startBackend } from '../../dev/backend/startBackend.js';
+import { getPorts, LOOPBACK_HOST } from '../../dev/ports.js';
+
+// Not the ports of `npm run dev`, so both can run at once.
+export const TEST_PORTS = getPorts(process.env.BATCHSLATE_PORT ?? 8181);
+
+const MAIL_DIRECTORY = path.join(LOCAL_DIRECTORY, 'mail', String(TEST_PORTS.app));
+
+function storeMail(mail) {
+  fs.writeFileSync(path.join(MAIL_DIRECTORY, encodeURIComponent(mail.to)), JSON.stringify(mail));
+}
+
+export function readLatestMail(address) {
+  return JSON.parse(fs.readFileSync(path.join(MAIL_DIRECTORY, encodeURIComponent(address)), 'utf8'));
+}
+
+export function readSignInCode(address) {
+  return readLatestMail(address).text.match(/\d{6}/)[0];
+}
+
+/** Starts the backend unless `npm run test:backend` already has; returns a function that stops it. */
+export async function ensureTestBackend() {
+  if (!(await isPortFree(LOOPBACK_HOST, TEST_PORTS.smtp))) return async () => {};
+  fs.rmSync(MAIL_DIRECTORY, { recursive: true, force: true });
+  fs.mkdirSync(MAIL_DIRECTORY, { recursive: true });
+  const backend = await startBackend({ ports: TEST_PORTS, onMail: storeMail });
+  return backend.stop;
+}
