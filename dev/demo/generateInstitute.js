@@ -103,6 +103,7 @@ export function generateInstitute({ id, seed, batchCount, studentCount, emailDom
       createdAt,
     });
   }
+  for (const batch of batches.slice(0, 2)) dataset.grantBatch(staff.assistant, batch);
   addSyllabus(dataset, { course: courses[0], teacher: staff.teacher, batch: batches[0] });
   addOutreach(dataset, { course: courses[0], admin: staff.admin, batch: batches[0] });
   return { dataset, staff };

@@ -67,11 +67,7 @@ async function saveBatch(context, { id, base, fields, confirmedClashKeys }) {
     );
   }
   await updateInstructorAccess(context, stored, batch);
-  requireClashConfirmation(context, {
-    clashes: findClashes(batch, otherBatches),
-    confirmedClashKeys,
-    batchesById: indexById([...otherBatches, batch]),
-  });
+  requireClashConfirmation(context, findClashes(batch, otherBatches), confirmedClashKeys);
 
   if (!stored) context.setDocument('rosters', id, { members: {} });
   const initialFields = stored ? {} : { code: newCode, enrolledCount: 0, examSetsVersion: null };
@@ -141,7 +137,7 @@ async function handOverBatches(context, { fromStaffId, toStaffId, confirmedClash
   updateTaughtBatches(context, fromStaff, { removedIds: batchIds });
   updateTaughtBatches(context, toStaff, { addedIds: batchIds });
   const batchesById = indexById(batches);
-  requireClashConfirmation(context, { clashes, confirmedClashKeys, batchesById });
+  requireClashConfirmation(context, clashes, confirmedClashKeys);
   for (const batch of changedBatches) {
     const fields = pickFields(batch, ['instructorIds', 'dayOverrides']);
     writeBatchRecord(context, { id: batch.id, stored: batchesById.get(batch.id), fields });

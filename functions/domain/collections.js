@@ -1,3 +1,5 @@
+import { normalizeText } from './text.js';
+
 export function indexById(documents) {
   return new Map(documents.map((document) => [document.id, document]));
 }
@@ -28,9 +30,20 @@ export function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
-const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+export function compareValues(first, second) {
+  return Number(first > second) - Number(first < second);
+}
 
-/** Returns a copy of `items` in natural order (1, 2, 10) of the text in `fieldName`. */
+/**
+ * Returns a copy of `items` in natural order (1, 2, 10) of the text in `fieldName`. It sorts
+ * on precomputed keys, because each Intl.Collator comparison is a native call on a phone.
+ */
 export function sortByText(items, fieldName) {
-  return [...items].sort((first, second) => naturalCollator.compare(first[fieldName], second[fieldName]));
+  return items
+    .map((item) => ({
+      item,
+      key: normalizeText(item[fieldName]).replace(/\d+/g, (digits) => digits.padStart(20, '0')),
+    }))
+    .sort((first, second) => compareValues(first.key, second.key))
+    .map(({ item }) => item);
 }

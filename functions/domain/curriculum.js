@@ -4,3 +4,9 @@ export const CURRICULUM_LEVELS = ['subject', 'chapter', 'topic'];
 export function getChildLevel(parent) {
   return CURRICULUM_LEVELS[CURRICULUM_LEVELS.indexOf(parent?.level) + 1];
 }
+
+/** Returns the path from a subject down to the node `nodeId`; empty if there is no such node. */
+export function listAncestry(nodes, nodeId) {
+  const node = nodes.find(({ id }) => id === nodeId);
+  return node ? [...listAncestry(nodes, node.parentId), node] : [];
+}

@@ -1,14 +1,15 @@
 import { sumMarks } from './scores.js';
+import { shortenText } from './text.js';
 
 /**
- * Returns item id → `{ type, marks }`. An item already in `storedItemMarks` keeps those marks,
+ * Returns item id → `{ type, marks, question }`. An item already in `storedItemMarks` keeps those marks,
  * so that editing the bank never changes a saved set.
  */
 export function buildItemMarks(itemIds, itemsById, storedItemMarks = {}) {
   return Object.fromEntries(
     itemIds.map((id) => {
-      const { type, marks } = storedItemMarks[id] ?? itemsById.get(id);
-      return [id, { type, marks }];
+      const { type, marks, question } = storedItemMarks[id] ?? itemsById.get(id);
+      return [id, { type, marks, question: shortenText(question) }];
     }),
   );
 }

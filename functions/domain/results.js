@@ -47,7 +47,7 @@ export function getDistribution(evaluations, totalMarks) {
   return buckets;
 }
 
-/** A mark is an entered evaluation with its `sheet` and `percentage` (null when absent). */
+/** A mark is an evaluation with its `sheet` and `percentage` (null unless scored). */
 function buildMark(evaluation, sheet) {
   const percentage =
     evaluation.status === 'scored' ? getPercentage(evaluation.score, sheet.totalMarks) : null;
@@ -63,9 +63,12 @@ export function listRankedMarks(evaluations, sheet) {
     .sort((first, second) => (second.score ?? -1) - (first.score ?? -1));
 }
 
-/** Returns the marks among `evaluations` of any sheets, oldest sheet first. */
+/** Returns the marks among `evaluations` of any sheets, oldest sheet first. A remark alone is listed too. */
 export function listMarks(evaluations, examSetsById) {
-  const evaluationsBySheetId = groupBy(evaluations.filter(isEntered), ({ sheetId }) => sheetId);
+  const evaluationsBySheetId = groupBy(
+    evaluations.filter((evaluation) => isEntered(evaluation) || evaluation.remark),
+    ({ sheetId }) => sheetId,
+  );
   const sheets = [...evaluationsBySheetId.values()].map(([evaluation]) =>
     findSheet(evaluation, examSetsById),
   );
@@ -82,8 +85,9 @@ function findConcern(marks, percentages, average) {
   return drop >= DROP_THRESHOLD_POINTS ? `Latest is ${Math.round(drop)} points under their average` : null;
 }
 
-/** Summarizes one student's `marks`, oldest first. A sheet with no entry for them is not counted. */
-export function summarizeStudent(marks) {
+/** Summarizes one student's marks, oldest first. A sheet with no entry for them is not counted. */
+export function summarizeStudent(listedMarks) {
+  const marks = listedMarks.filter(isEntered);
   const percentages = listScored(marks).map(({ percentage }) => percentage);
   const average = getMean(percentages);
   return {

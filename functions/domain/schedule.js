@@ -29,9 +29,10 @@ export function listWeekdaysFrom(firstDay) {
 
 /** Expands `batch` into one meeting per day, with that day's overrides applied. */
 export function listMeetings(batch) {
-  const { id: batchId, startTime, endTime, instructorIds, room } = batch;
+  const { id: batchId, name: batchName, startTime, endTime, instructorIds, room } = batch;
   return batch.days.map((day) => ({
     batchId,
+    batchName,
     day,
     startTime,
     endTime,
@@ -113,16 +114,13 @@ function listSharedResources(meeting, otherMeeting) {
 function findMeetingClashes(meeting, otherMeeting) {
   const overlap = findOverlap(meeting, otherMeeting);
   if (!overlap) return [];
-  const { batchId, day, startTime, endTime, room } = otherMeeting;
+  const { batchId: ownBatchId, batchName: ownBatchName } = meeting;
   return listSharedResources(meeting, otherMeeting).map((resource) => ({
-    ownBatchId: meeting.batchId,
-    batchId,
-    day,
-    startTime,
-    endTime,
-    room,
-    overlap,
+    ...otherMeeting,
     ...resource,
+    ownBatchId,
+    ownBatchName,
+    overlap,
   }));
 }
 
@@ -130,7 +128,7 @@ export function listOtherMeetings(batch, otherBatches) {
   return listActiveMeetings(otherBatches.filter((other) => other.id !== batch.id));
 }
 
-/** In each clash, `batchId`, `startTime`, `endTime` and `room` describe the other batch. */
+/** A clash is the other batch's meeting, with its `kind`, `overlap` and the shared `instructorIds`. */
 export function findClashes(batch, otherBatches) {
   const otherMeetings = listOtherMeetings(batch, otherBatches);
   return listActiveMeetings([batch]).flatMap((meeting) =>
@@ -210,4 +208,12 @@ export function suggestFreePeriods(batch, otherBatches, day) {
   ]
     .filter((start) => start !== undefined)
     .map((start) => buildPeriod(convertMinutesToTime(start), duration));
+}
+
+/** Returns staff id → the `meetings` that the person teaches. */
+export function groupMeetingsByInstructor(meetings) {
+  const bookings = meetings.flatMap((meeting) =>
+    meeting.instructorIds.map((instructorId) => ({ ...meeting, instructorId })),
+  );
+  return groupBy(bookings, (booking) => booking.instructorId);
 }

@@ -1,3 +1,4 @@
+import { sortByText } from './collections.js';
 import { LIMITS } from './limits.js';
 
 export function getSheetId({ batchId, examSetId, date }) {
@@ -8,8 +9,8 @@ export function getEvaluationId(sheetId, studentId) {
   return `${sheetId}_${studentId}`;
 }
 
-export function buildExamSheet({ id, batchId, title, date, totalMarks, split, pendingSaveId }) {
-  return { id, examSetId: id, batchId, title, date, totalMarks, split, pendingSaveId };
+export function buildExamSheet({ id, batchId, title, date, totalMarks, split, isWaiting }) {
+  return { id, examSetId: id, batchId, title, date, totalMarks, split, isWaiting };
 }
 
 export function buildGeneralSheet({ batchId, date }) {
@@ -32,11 +33,7 @@ export function findSheet(evaluation, examSetsById) {
 }
 
 export function sortSheetsByDate(sheets) {
-  return [...sheets].sort(
-    (first, second) =>
-      first.date.localeCompare(second.date) ||
-      first.title.localeCompare(second.title, 'en', { numeric: true }),
-  );
+  return sortByText(sortByText(sheets, 'title'), 'date');
 }
 
 /**

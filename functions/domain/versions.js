@@ -12,7 +12,7 @@ export function matchesBaseVersion(stored, base) {
   if (!stored || !base) return !stored && !base;
   if (base.saveId) return stored.saveId === base.saveId;
   return (
-    stored.updatedAt.seconds === base.updatedAt.seconds &&
+    stored.updatedAt?.seconds === base.updatedAt.seconds &&
     stored.updatedAt.nanoseconds === base.updatedAt.nanoseconds
   );
 }

@@ -10,16 +10,24 @@ const STATUS_BY_CODE = {
   'not-found': 'not-found',
   'rate-limited': 'resource-exhausted',
   'mail-failed': 'unavailable',
+  'server-error': 'internal',
 };
 
-/** Always sets `details.code`: the client SDK reports a lost network as a bare "internal". */
+/**
+ * Repeats `code` and `message` in the details, because the client SDK reports a lost network as
+ * "internal" too, and appends the HTTP status to a message.
+ */
 export function convertToHttpsError(error) {
-  if (error instanceof DomainError) {
-    const status = STATUS_BY_CODE[error.code] ?? 'failed-precondition';
-    return new HttpsError(status, error.message, { ...error.details, code: error.code });
+  if (!(error instanceof DomainError)) {
+    logger.error(error);
+    return convertToHttpsError(
+      new DomainError('server-error', 'Something went wrong on the server. Try again.'),
+    );
   }
-  logger.error(error);
-  return new HttpsError('internal', 'Something went wrong on the server. Try again.', {
-    code: 'server-error',
+  const { code, message, details } = error;
+  return new HttpsError(STATUS_BY_CODE[code] ?? 'failed-precondition', message, {
+    ...details,
+    code,
+    message,
   });
 }

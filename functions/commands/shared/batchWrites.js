@@ -1,30 +1,23 @@
-import { removeDuplicates } from '../../domain/collections.js';
+import { groupBy, removeDuplicates } from '../../domain/collections.js';
 import { createFieldError, DomainError } from '../../domain/errors.js';
 import { getClashKey } from '../../domain/schedule.js';
 import { buildStaffScope } from '../../domain/staffScope.js';
 
 /** Throws with `details.clashes` unless each of `clashes` was confirmed; audits the confirmation. */
-export function requireClashConfirmation(context, { clashes, confirmedClashKeys, batchesById }) {
-  const getName = (batchId) => batchesById.get(batchId).name;
+export function requireClashConfirmation(context, clashes, confirmedClashKeys) {
   const unconfirmed = clashes.find((clash) => !confirmedClashKeys.includes(getClashKey(clash)));
-  if (unconfirmed) {
-    throw new DomainError(
-      'clash',
-      `${getName(unconfirmed.ownBatchId)} clashes with ${getName(unconfirmed.batchId)}`,
-      {
-        clashes: clashes.map((clash) => ({ ...clash, batchName: getName(clash.batchId) })),
-      },
-    );
-  }
-  for (const batchId of removeDuplicates(clashes.map((clash) => clash.ownBatchId))) {
-    const otherNames = clashes
-      .filter((clash) => clash.ownBatchId === batchId)
-      .map((clash) => getName(clash.batchId));
+  if (unconfirmed)
+    throw new DomainError('clash', `${unconfirmed.ownBatchName} clashes with ${unconfirmed.batchName}`, {
+      clashes,
+    });
+
+  for (const [batchId, batchClashes] of groupBy(clashes, (clash) => clash.ownBatchId)) {
+    const otherNames = removeDuplicates(batchClashes.map((clash) => clash.batchName));
     context.addAuditEntry({
       action: 'confirm-clash',
       entity: 'batches',
       entityId: batchId,
-      summary: `confirmed that ${getName(batchId)} clashes with ${removeDuplicates(otherNames).join(', ')}`,
+      summary: `confirmed that ${batchClashes[0].ownBatchName} clashes with ${otherNames.join(', ')}`,
     });
   }
 }

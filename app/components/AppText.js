@@ -1,0 +1,17 @@
+import { StyleSheet, Text } from 'react-native';
+import { COLORS } from '../constants/colors';
+import { TEXT_STYLES } from '../constants/theme';
+
+export function AppText({ variant = 'body', color = COLORS.text, isCentered, style, ...props }) {
+  return <Text {...props} style={[TEXT_STYLES[variant], { color }, isCentered && styles.centered, style]} />;
+}
+
+export function MutedText(props) {
+  return <AppText variant="detail" color={COLORS.textMuted} {...props} />;
+}
+
+export function InverseText(props) {
+  return <AppText color={COLORS.textInverse} {...props} />;
+}
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,0 +1,78 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LAYOUT, RADIUS, SIZE, SPACING } from '../constants/theme';
+import { useIsWideScreen } from '../hooks/useIsWideScreen';
+import { InverseText } from './AppText';
+import { FadeIn } from './FadeIn';
+import { Gradient } from './Gradient';
+import { IconButton } from './IconButton';
+
+const LONG_TITLE_LENGTH = 24;
+const EXIT_BUTTONS = {
+  back: { icon: 'arrow-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+};
+
+export function DrawerButton() {
+  const navigation = useNavigation();
+  if (useIsWideScreen()) return null;
+  return (
+    <IconButton
+      variant="translucent"
+      icon="menu"
+      label="Open menu"
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
+}
+
+export function HeaderButton(props) {
+  return <IconButton variant="translucent" {...props} />;
+}
+
+/** `exit` is "menu", "back" or "close". */
+export function ScreenHeader({ title, subtitle, exit, onExit, actions, children }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Gradient name="header" style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
+      <FadeIn direction="down" style={[LAYOUT.content, styles.content]}>
+        <View style={[LAYOUT.row, styles.titleRow]}>
+          {exit === 'menu' ? (
+            <DrawerButton />
+          ) : (
+            <HeaderButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
+          )}
+          <View style={[LAYOUT.fill, styles.titles]}>
+            <InverseText
+              role="heading"
+              variant={title.length > LONG_TITLE_LENGTH ? 'strong' : 'title'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </InverseText>
+            {Boolean(subtitle) && (
+              <InverseText variant="detail" maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </InverseText>
+            )}
+          </View>
+          {actions}
+        </View>
+        {children}
+      </FadeIn>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADIUS.header,
+    borderBottomRightRadius: RADIUS.header,
+  },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  titleRow: { minHeight: SIZE.touchTarget },
+  titles: { paddingLeft: SPACING.xs },
+});

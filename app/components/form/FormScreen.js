@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { formatCount } from '@batchslate/functions/domain/text';
+import { ActionMenu } from '../ActionMenu';
+import { ButtonRow } from '../ButtonRow';
+import { LabelButton } from '../LabelButton';
+import { Notice } from '../Notice';
+import { Screen, ScrollBody } from '../Screen';
+import { StatusLine } from '../StatusLine';
+import { StaleNotice } from './StaleNotice';
+
+/** The field with the error may be scrolled out of view. */
+function ErrorCount() {
+  const errorCount = Object.keys(useFormState().errors).length;
+  if (errorCount === 0) return null;
+  return (
+    <StatusLine
+      tone="error"
+      icon="alert-circle-outline"
+      message={`Not saved: ${formatCount(errorCount, 'field')} to fix`}
+    />
+  );
+}
+
+function RejectionNotice({ form, describeChange }) {
+  const { rejection, record } = form;
+  if (!rejection || rejection.details?.fieldErrors) return null;
+  if (rejection.code === 'stale' && record)
+    return <StaleNotice form={form} describeChange={describeChange} />;
+  return <Notice tone="error" title={rejection.message} />;
+}
+
+/** Lays out a `form` from useRecordForm. */
+export function FormScreen({
+  form,
+  title,
+  subtitle,
+  submitLabel,
+  menuActions = [],
+  describeChange,
+  children,
+}) {
+  const navigation = useNavigation();
+  const scrollRef = useRef(null);
+  const { rejection } = form;
+  useEffect(() => {
+    if (rejection && !rejection.details?.fieldErrors) scrollRef.current?.scrollTo({ y: 0 });
+  }, [rejection]);
+
+  const footer = (
+    <>
+      <ErrorCount />
+      <ButtonRow>
+        <LabelButton variant="secondary" label="Cancel" onPress={() => navigation.goBack()} />
+        <LabelButton
+          label={submitLabel}
+          isBusy={form.isSubmitting}
+          disabledReason={form.disabledReason}
+          onPress={form.submit}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <FormProvider {...form.methods}>
+      <Screen
+        exit="close"
+        title={title}
+        subtitle={subtitle}
+        actions={<ActionMenu variant="translucent" title={title} actions={menuActions} />}
+        footer={footer}
+        hidesUnsentSaves
+      >
+        <ScrollBody ref={scrollRef}>
+          <RejectionNotice form={form} describeChange={describeChange} />
+          {form.isRestored && (
+            <StatusLine tone="info" icon="phone-portrait-outline" message="Your unsaved draft is back" />
+          )}
+          {children}
+        </ScrollBody>
+      </Screen>
+    </FormProvider>
+  );
+}

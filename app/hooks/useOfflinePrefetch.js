@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+import { prefetchExamSets } from '../services/reads/prefetchExamSets';
+import { useDocuments } from './useDocuments';
+import { useIsOnline } from './useSession';
+
+/** Keeps the data that scheduling and marking need in the mirror, whichever screens are opened. */
+export function useOfflinePrefetch(isEnabled) {
+  const params = isEnabled ? {} : null;
+  useDocuments('staff', params);
+  useDocuments('courses', params);
+  useDocuments('rosters', params);
+  useDocuments('pendingRequests', params);
+  const { storedDocuments: batches, isLive } = useDocuments('batches', params);
+  const isOnline = useIsOnline();
+  const usageRef = useRef({ readCount: 0 });
+
+  useEffect(() => {
+    if (!isLive || !isOnline) return undefined;
+    const abortController = new AbortController();
+    // A failure leaves the mirror as it was, and the next change or reconnection tries again.
+    prefetchExamSets(batches, usageRef.current, abortController.signal).catch(() => {});
+    return () => abortController.abort();
+  }, [batches, isLive, isOnline]);
+}

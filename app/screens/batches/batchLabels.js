@@ -1,0 +1,1 @@
+export const BATCH_STATUS_LABELS = { active: 'Active', archived: 'Archived' };

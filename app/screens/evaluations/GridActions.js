@@ -1,0 +1,58 @@
+import { useStore } from 'zustand';
+import { formatCount } from '@batchslate/functions/domain/text';
+import { ActionMenu } from '../../components/ActionMenu';
+import { HeaderButton } from '../../components/ScreenHeader';
+import { useRouteAction } from '../../hooks/useRouteAction';
+import { showSuccessToast } from '../../utils/toasts';
+import { ABSENT_EDIT } from './sheetEntries';
+
+export function GridActions({ store, sheet, members, showsParts, onToggleParts, onImport }) {
+  const createRouteAction = useRouteAction();
+  const canUndo = useStore(store, (state) => state.undoSteps.length > 0);
+  const listConflictIds = (state) =>
+    store
+      .selectChangedRows(state)
+      .filter((row) => row.hasConflict)
+      .map((row) => row.studentId);
+  const hasConflicts = useStore(store, (state) => listConflictIds(state).length > 0);
+  const resolveAll = (shouldKeepMine) =>
+    store.resolveConflicts(listConflictIds(store.getState()), { shouldKeepMine });
+
+  function markRestAbsent() {
+    const rows = members.filter(({ isExpected }) => isExpected).map(({ id }) => store.getRow(id));
+    const blankRows = rows.filter(({ values, isLocked }) => values.status === 'blank' && !isLocked);
+    store.editRows(blankRows.map(({ studentId }) => [studentId, ABSENT_EDIT]));
+    showSuccessToast(`${formatCount(blankRows.length, 'student')} marked absent`);
+  }
+
+  const actions = [
+    hasConflicts && {
+      label: 'Keep colleagues’ values in all conflicts',
+      icon: 'people-outline',
+      onPress: () => resolveAll(false),
+    },
+    hasConflicts && {
+      label: 'Use mine in all conflicts',
+      icon: 'person-outline',
+      onPress: () => resolveAll(true),
+    },
+    { label: 'Mark the rest absent', icon: 'person-remove-outline', onPress: markRestAbsent },
+    { label: 'Paste or import scores', icon: 'clipboard-outline', onPress: onImport },
+    sheet.split && {
+      label: showsParts ? 'Enter totals only' : 'Enter creative and MCQ',
+      icon: 'git-branch-outline',
+      onPress: onToggleParts,
+    },
+    sheet.examSetId &&
+      createRouteAction('Edit test', 'create-outline', 'ExamSetForm', {
+        batchId: sheet.batchId,
+        examSetId: sheet.examSetId,
+      }),
+  ];
+  return (
+    <>
+      {canUndo && <HeaderButton icon="arrow-undo" label="Undo" onPress={store.undoEdit} />}
+      <ActionMenu variant="translucent" title={sheet.title} actions={actions} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { buildHistoryEntry } from '@batchslate/functions/domain/authoredDocuments';
+import { LIMITS } from '@batchslate/functions/domain/limits';
+import { AppText, MutedText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { Dialog } from '../../components/Dialog';
+import { TextField } from '../../components/form/TextField';
+import { LAYOUT } from '../../constants/theme';
+import { useDocumentsById, useInstitute } from '../../hooks/useLookups';
+import { formatResult } from '../../utils/formatMarks';
+import { formatStaffName, joinDetails } from '../../utils/formatText';
+import { formatTimestamp } from '../../utils/formatTimes';
+import { useRecentRemarks } from './useRecentRemarks';
+
+function RowHistory({ evaluation }) {
+  const staffById = useDocumentsById('staff');
+  const { timeZone } = useInstitute();
+  if (!evaluation) return <MutedText>Nothing has been saved for this student yet.</MutedText>;
+  return [...evaluation.history, buildHistoryEntry(evaluation)].reverse().map((version) => (
+    <View key={version.saveId}>
+      <AppText>{formatResult(version)}</AppText>
+      <MutedText variant="caption">
+        {joinDetails(formatStaffName(staffById, version.by), formatTimestamp(version.at, timeZone))}
+      </MutedText>
+    </View>
+  ));
+}
+
+/** `storedEvaluations` are the sheet's rows as the server has them, without queued saves. */
+export function RemarkDialog({ store, member, storedEvaluations, onClose }) {
+  const { entry, isLocked } = useStore(store, (state) => store.selectRow(state, member.id));
+  const [recentRemarks, addRecentRemark] = useRecentRemarks(storedEvaluations.map(({ remark }) => remark));
+  const changeRemark = (remark) => store.editRows([[member.id, { remark }]], `${member.id}/remark`);
+
+  function closeDialog() {
+    if (!isLocked) addRecentRemark(store.getRow(member.id).entry.remark.trim());
+    onClose();
+  }
+
+  function chooseRemark(remark) {
+    changeRemark(remark);
+    closeDialog();
+  }
+
+  return (
+    <Dialog title={member.name} closeLabel="Done" onClose={closeDialog}>
+      {!isLocked && (
+        <>
+          <TextField
+            label="Remark"
+            multiline
+            countLimit={LIMITS.remarkLength}
+            value={entry.remark}
+            onChange={changeRemark}
+          />
+          <View style={LAYOUT.wrap}>
+            {recentRemarks.map((remark) => (
+              <Chip key={remark} label={remark} onPress={() => chooseRemark(remark)} />
+            ))}
+          </View>
+        </>
+      )}
+      <AppText variant="label">History</AppText>
+      <RowHistory evaluation={storedEvaluations.find(({ studentId }) => studentId === member.id)} />
+    </Dialog>
+  );
+}

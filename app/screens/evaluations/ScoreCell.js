@@ -1,0 +1,87 @@
+import { useEffect, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { PART_LABELS } from '@batchslate/functions/domain/scores';
+import { COLORS, TONES } from '../../constants/colors';
+import { RADIUS, SIZE, TEXT_STYLES } from '../../constants/theme';
+import { buildCellEdit } from './sheetEntries';
+
+const ROW_STEPS_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
+const COLUMNS_BY_KEY = { ArrowLeft: 'creative', ArrowRight: 'mcq' };
+
+export function ScoreCell({ store, focus, row, column, studentName, isActive }) {
+  const { studentId, entry, values, isLocked } = row;
+  const inputRef = useRef(null);
+  const { fontScale } = useWindowDimensions();
+  useEffect(() => focus.registerInput({ studentId, column }, inputRef.current), [focus, studentId, column]);
+
+  function handleFocus() {
+    store.setState({ activeCell: { studentId, column } });
+    // In a browser, selectTextOnFocus selects after a timer, which would swallow a fast first digit.
+    if (Platform.OS === 'web') inputRef.current.select();
+  }
+
+  function handleKeyPress(event) {
+    const { key } = event.nativeEvent;
+    if (ROW_STEPS_BY_KEY[key]) focus.moveToRow(ROW_STEPS_BY_KEY[key]);
+    else if (COLUMNS_BY_KEY[key] && column !== 'score')
+      focus.focusCell({ studentId, column: COLUMNS_BY_KEY[key] });
+    else return;
+    event.preventDefault();
+  }
+
+  const isInvalid =
+    Boolean(values.error) &&
+    !values.isIncomplete &&
+    (column === 'score' || (values.column ?? column) === column);
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label={`${PART_LABELS[column] ?? 'Score'} for ${studentName}`}
+      aria-invalid={isInvalid}
+      value={column === 'score' && values.parts ? String(values.score) : entry[column]}
+      placeholder={{ creative: 'CQ', mcq: 'MCQ' }[column]}
+      placeholderTextColor={COLORS.textMuted}
+      readOnly={isLocked}
+      inputMode="decimal"
+      returnKeyType="next"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      autoComplete="off"
+      selectTextOnFocus={Platform.OS !== 'web'}
+      maxFontSizeMultiplier={1.4}
+      onChangeText={(text) =>
+        store.editRows([[studentId, buildCellEdit(column, text)]], `${studentId}/${column}`)
+      }
+      onFocus={handleFocus}
+      onKeyPress={handleKeyPress}
+      onSubmitEditing={focus.moveToNextCell}
+      style={[
+        TEXT_STYLES.subheading,
+        styles.cell,
+        { width: (column === 'score' ? SIZE.scoreCell : SIZE.addButton) * Math.min(fontScale, 1.4) },
+        isLocked && styles.locked,
+        isActive && styles.active,
+        values.status === 'absent' && [TEXT_STYLES.label, TONES.warning],
+        isInvalid && styles.invalid,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    minHeight: SIZE.touchTarget,
+    padding: 0,
+    textAlign: 'center',
+    color: COLORS.text,
+    backgroundColor: COLORS.field,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderColor: COLORS.transparent,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  locked: { color: COLORS.textMuted, backgroundColor: COLORS.surface },
+  active: { borderColor: COLORS.primary, backgroundColor: COLORS.surface },
+  invalid: { ...TONES.error, borderColor: COLORS.error },
+});

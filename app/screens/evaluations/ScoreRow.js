@@ -1,0 +1,125 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText, MutedText } from '../../components/AppText';
+import { NumberBadge } from '../../components/Badge';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { COLORS } from '../../constants/colors';
+import { LAYOUT, RADIUS, SPACING } from '../../constants/theme';
+import { formatShortDate } from '../../utils/formatDates';
+import { formatResult } from '../../utils/formatMarks';
+import { formatStaffName, joinDetails } from '../../utils/formatText';
+import { ScoreCell } from './ScoreCell';
+
+function getEditorId(evaluation) {
+  return evaluation.correctedBy ?? evaluation.evaluatedBy;
+}
+
+function ConflictChoice({ store, row: { studentId, entry, evaluation, values, isLocked }, staffById }) {
+  const ownText = values.error ? joinDetails(entry.score, entry.creative, entry.mcq) : formatResult(values);
+  const resolveConflict = (shouldKeepMine) => store.resolveConflicts([studentId], { shouldKeepMine });
+  return (
+    <View style={LAYOUT.wrap}>
+      <Chip
+        label={`Keep ${formatStaffName(staffById, getEditorId(evaluation))}’s: ${formatResult(evaluation)}`}
+        onPress={() => resolveConflict(false)}
+      />
+      {isLocked ? (
+        <MutedText>{`You typed ${ownText}. Only a teacher can change it now.`}</MutedText>
+      ) : (
+        <Chip label={`Use mine: ${ownText}`} onPress={() => resolveConflict(true)} />
+      )}
+    </View>
+  );
+}
+
+function describeRow({ evaluation, values, isChanged }, { member, hasParts, staffById, staffId }) {
+  const isColleagues =
+    evaluation && !isChanged && !evaluation.pendingSaveId && getEditorId(evaluation) !== staffId;
+  return joinDetails(
+    hasParts && values.status === 'scored' && `Total ${values.score}`,
+    hasParts && values.status === 'absent' && 'Absent',
+    values.remark,
+    isColleagues &&
+      `${evaluation.correctedBy ? 'Corrected' : 'Entered'} by ${formatStaffName(staffById, getEditorId(evaluation))}`,
+    member.leftOn ? 'Left the batch' : !member.isExpected && `Joined on ${formatShortDate(member.joinedOn)}`,
+  );
+}
+
+/** Subscribes to its own row, so that typing renders no other. */
+export const ScoreRow = memo(function StudentScoreRow({
+  store,
+  focus,
+  member,
+  columns,
+  staffById,
+  onOpenRemark,
+}) {
+  const row = useStore(store, (state) => store.selectRow(state, member.id));
+  const activeColumn = useStore(
+    store,
+    ({ activeCell }) => activeCell?.studentId === member.id && activeCell.column,
+  );
+  const { error, isIncomplete } = row.values;
+  const isInvalid = Boolean(error) && !(isIncomplete && activeColumn);
+  const detail =
+    error ??
+    describeRow(row, { member, hasParts: columns.length > 1, staffById, staffId: store.getState().staff.id });
+
+  return (
+    <View style={[styles.row, activeColumn && styles.active, row.hasConflict && styles.conflicting]}>
+      <View style={styles.line}>
+        <NumberBadge value={member.roll} />
+        <View style={styles.name}>
+          <AppText variant="strong">{member.name}</AppText>
+          {detail !== '' && (
+            <AppText
+              role={isInvalid ? 'alert' : undefined}
+              variant="detail"
+              color={isInvalid ? COLORS.error : COLORS.textMuted}
+            >
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon={row.entry.remark ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+          label={`Remark and history for ${member.name}`}
+          onPress={() => onOpenRemark(member)}
+        />
+        {columns.map((column) => (
+          // The key stops the list from recycling a focused input into another student's row.
+          <ScoreCell
+            key={`${member.id}/${column}`}
+            store={store}
+            focus={focus}
+            row={row}
+            column={column}
+            studentName={member.name}
+            isActive={activeColumn === column}
+          />
+        ))}
+      </View>
+      {row.hasConflict && <ConflictChoice store={store} row={row} staffById={staffById} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    gap: SPACING.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  active: { borderColor: COLORS.primary },
+  conflicting: { borderColor: COLORS.selection, backgroundColor: COLORS.warningSoft },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flex: 1, paddingLeft: SPACING.xs },
+});

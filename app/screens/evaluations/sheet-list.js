@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { listExpectedMembers } from '@batchslate/functions/domain/sheets';
+import { ActionDialog } from '../../components/ActionMenu';
+import { WAITING_BADGE } from '../../components/Badge';
+import { Dialog } from '../../components/Dialog';
+import { DateField } from '../../components/form/DateTimeField';
+import { LabelButton } from '../../components/LabelButton';
+import { ListRow } from '../../components/ListRow';
+import { Meter } from '../../components/Meter';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { ScreenGate } from '../../components/ScreenGate';
+import { useDocument } from '../../hooks/useDocuments';
+import { useInstituteClock } from '../../hooks/useLookups';
+import { useRouteAction } from '../../hooks/useRouteAction';
+import { useDraftStore } from '../../stores/draftStore';
+import { useOutboxStore } from '../../stores/outboxStore';
+import { formatDate } from '../../utils/formatDates';
+import { getSheetDraftKey, openSheet } from './sheetRoutes';
+import { useSheetList, useSheetSummary } from './useSheetList';
+import { listSheetSaves } from './useSheetStore';
+
+function SheetRow({ sheet, roster, version }) {
+  const navigation = useNavigation();
+  const enteredCount = useSheetSummary(
+    'enteredCount',
+    { batchId: sheet.batchId, sheetId: sheet.id },
+    version,
+  );
+  const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet.id) in draftsByKey);
+  const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet.id).length > 0);
+  const total = Math.max(enteredCount, listExpectedMembers(Object.values(roster.members), sheet.date).length);
+  return (
+    <ListRow
+      title={sheet.title}
+      detail={`${formatDate(sheet.date)} · out of ${sheet.totalMarks}`}
+      badges={[
+        hasDraft && { label: 'Draft on this phone', tone: 'warning' },
+        (sheet.isWaiting || hasQueuedScores) && WAITING_BADGE,
+      ]}
+      onPress={() => openSheet(navigation, sheet)}
+    >
+      <Meter
+        value={enteredCount}
+        total={total}
+        label={enteredCount === null ? 'Progress not loaded' : `${enteredCount} of ${total} entered`}
+      />
+    </ListRow>
+  );
+}
+
+function GeneralSheetDialog({ batchId, onClose }) {
+  const navigation = useNavigation();
+  const [date, setDate] = useState(useInstituteClock().date);
+  function openGeneralSheet() {
+    onClose();
+    openSheet(navigation, { batchId, date });
+  }
+  return (
+    <Dialog
+      title="General evaluation"
+      action={{ label: 'Open sheet', onPress: openGeneralSheet }}
+      onClose={onClose}
+    >
+      <DateField label="Date" value={date} onChange={setDate} />
+    </Dialog>
+  );
+}
+
+function SheetList({ batch, roster }) {
+  const batchId = batch.id;
+  const createRouteAction = useRouteAction();
+  const { query, sheets, version, loadEarlier } = useSheetList(batchId);
+  const [dialog, setDialog] = useState(null);
+  const addActions = [
+    createRouteAction('Paper test', 'document-text-outline', 'ExamSetForm', { batchId }),
+    { label: 'General evaluation, out of 100', icon: 'ribbon-outline', onPress: () => setDialog('general') },
+  ];
+  return (
+    <Screen title={batch.name} subtitle="Tests and evaluations">
+      <RecordList
+        queries={[query]}
+        items={sheets}
+        header={
+          sheets.length > 0 && (
+            <LabelButton
+              variant="secondary"
+              {...createRouteAction('Batch results', 'stats-chart', 'BatchResults', { batchId })}
+            />
+          )
+        }
+        footer={
+          loadEarlier && (
+            <LabelButton variant="secondary" label="Show earlier general evaluations" onPress={loadEarlier} />
+          )
+        }
+        empty={{ icon: 'ribbon-outline', message: 'No tests or evaluations yet.' }}
+        addAction={{ label: 'Add sheet', onPress: () => setDialog('add') }}
+        renderItem={(sheet) => <SheetRow key={sheet.id} sheet={sheet} roster={roster} version={version} />}
+      />
+      {dialog === 'add' && (
+        <ActionDialog title="Add sheet" actions={addActions} onClose={() => setDialog(null)} />
+      )}
+      {dialog === 'general' && <GeneralSheetDialog batchId={batchId} onClose={() => setDialog(null)} />}
+    </Screen>
+  );
+}
+
+export function SheetListScreen({ batchId }) {
+  const batch = useDocument('batches', {}, batchId);
+  const roster = useDocument('roster', { batchId }, batchId);
+  return (
+    <ScreenGate title="Evaluations" queries={[batch, roster]}>
+      <SheetList batch={batch.document} roster={roster.document} />
+    </ScreenGate>
+  );
+}

@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { listMembers } from '@batchslate/functions/domain/rosters';
+import {
+  buildExamSheet,
+  buildGeneralSheet,
+  getSheetId,
+  listExpectedMembers,
+} from '@batchslate/functions/domain/sheets';
+import { ScreenGate } from '../../components/ScreenGate';
+import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { formatDate, isValidDate } from '../../utils/formatDates';
+import { formatParts } from '../../utils/formatMarks';
+import { joinDetails } from '../../utils/formatText';
+import { SheetResults } from '../results/SheetResults';
+import { ScoreGrid } from './ScoreGrid';
+import { ScoreImport } from './ScoreImport';
+import { useSheetStore } from './useSheetStore';
+
+/** A past member is listed only if they were in the batch on the sheet's date, or have a row on it. */
+function useSheetMembers(store, roster, date) {
+  const members = useMemo(() => {
+    const allMembers = listMembers(roster.members);
+    const expectedMembers = new Set(listExpectedMembers(allMembers, date));
+    return allMembers.map((member) => ({ ...member, isExpected: expectedMembers.has(member) }));
+  }, [roster, date]);
+  return useStore(
+    store,
+    useShallow(({ entries, evaluationsByStudentId }) =>
+      members.filter(
+        ({ id, leftOn, isExpected }) =>
+          !leftOn || isExpected || entries[id] || evaluationsByStudentId.has(id),
+      ),
+    ),
+  );
+}
+
+function Sheet({ sheet, batch, roster, evaluations }) {
+  const [view, setView] = useState('scores');
+  const { store, save } = useSheetStore({ sheet, batchName: batch.name, evaluations: evaluations.documents });
+  const members = useSheetMembers(store, roster, sheet.date);
+  const subtitle = joinDetails(
+    batch.name,
+    formatDate(sheet.date),
+    formatParts(sheet.split) ?? `out of ${sheet.totalMarks}`,
+  );
+
+  if (view === 'import')
+    return <ScoreImport store={store} sheet={sheet} roster={roster} onClose={() => setView('scores')} />;
+  if (view === 'results') {
+    const hasDraft = store.selectChangedRows(store.getState()).length > 0;
+    return (
+      <SheetResults
+        sheet={sheet}
+        subtitle={subtitle}
+        members={members}
+        evaluations={evaluations}
+        hasDraft={hasDraft}
+        onChangeView={setView}
+      />
+    );
+  }
+  return (
+    <ScoreGrid
+      store={store}
+      sheet={sheet}
+      subtitle={subtitle}
+      members={members}
+      evaluations={evaluations}
+      onSave={save}
+      onChangeView={setView}
+    />
+  );
+}
+
+export function SheetScreen({ batchId, examSetId, date }) {
+  const batch = useDocument('batches', {}, batchId);
+  const roster = useDocument('roster', { batchId }, batchId);
+  const examSet = useDocument('batchExamSets', { batchId }, examSetId);
+  const evaluations = useDocuments('sheetEvaluations', {
+    batchId,
+    sheetId: getSheetId({ batchId, examSetId, date }),
+  });
+  const sheet = useMemo(
+    () => (examSet.document ? buildExamSheet(examSet.document) : buildGeneralSheet({ batchId, date })),
+    [examSet.document, batchId, date],
+  );
+  const link = { status: examSetId || isValidDate(date) ? 'ready' : 'missing' };
+  return (
+    <ScreenGate title="Scores" queries={[link, batch, roster, examSet]}>
+      <Sheet sheet={sheet} batch={batch.document} roster={roster.document} evaluations={evaluations} />
+    </ScreenGate>
+  );
+}

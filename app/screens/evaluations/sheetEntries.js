@@ -1,0 +1,94 @@
+import { dequal } from 'dequal/lite';
+import { AUTHORED_TYPES, canEditAuthoredDocument } from '@batchslate/functions/domain/authoredDocuments';
+import { pickFields } from '@batchslate/functions/domain/fieldChanges';
+import { LIMITS } from '@batchslate/functions/domain/limits';
+import { ABSENT_SCORE, BLANK_SCORE, parseParts, parseScore } from '@batchslate/functions/domain/scores';
+import { getBaseVersion, matchesBaseVersion } from '@batchslate/functions/domain/versions';
+import { formatScore } from '../../utils/formatMarks';
+
+// An entry is one row of the grid as typed: the texts `{ score, creative, mcq, remark }`, and the
+// `base` version of the evaluation that the person saw when they began to edit it.
+
+const BLANK_VALUES = { ...BLANK_SCORE, parts: null, remark: '' };
+
+export function formatMarkTexts({ status, score, parts }) {
+  return {
+    score: status === 'blank' ? '' : formatScore({ status, score }),
+    creative: String(parts?.creative ?? ''),
+    mcq: String(parts?.mcq ?? ''),
+  };
+}
+
+export const ABSENT_EDIT = formatMarkTexts(ABSENT_SCORE);
+
+export function buildEntry(evaluation) {
+  const values = evaluation ?? BLANK_VALUES;
+  return { ...formatMarkTexts(values), remark: values.remark, base: getBaseVersion(evaluation) };
+}
+
+/** A row has a total or parts, so typing in one clears the other. */
+export function buildCellEdit(column, text) {
+  return column === 'score' ? { score: text, creative: '', mcq: '' } : { [column]: text, score: '' };
+}
+
+function parseEntry(entry, { split, totalMarks }) {
+  const remark = entry.remark.trim();
+  if (remark.length > LIMITS.remarkLength)
+    return { error: `A remark has at most ${LIMITS.remarkLength} characters` };
+  const hasParts = Boolean(entry.creative || entry.mcq);
+  if (hasParts && !split)
+    return { error: `This test no longer has parts. Enter the total of ${entry.creative} and ${entry.mcq}.` };
+  return {
+    parts: null,
+    remark,
+    ...(hasParts ? parseParts(entry, split) : parseScore(entry.score, totalMarks)),
+  };
+}
+
+function computeRowState({ entry, evaluation, sheet, staff }) {
+  const isLocked = !canEditAuthoredDocument(AUTHORED_TYPES.saveEvaluations, evaluation, staff);
+  const savedValues = pickFields(evaluation ?? BLANK_VALUES, Object.keys(BLANK_VALUES));
+  const values = entry ? parseEntry(entry, sheet) : savedValues;
+  // Clearing a row whose saved version is not loaded is a change too.
+  const isChanged = !dequal(values, savedValues) || Boolean(entry?.base && !evaluation);
+  const hasConflict =
+    isChanged && Boolean(evaluation) && (isLocked || !matchesBaseVersion(evaluation, entry.base));
+  return { evaluation, entry: entry ?? buildEntry(evaluation), values, isLocked, isChanged, hasConflict };
+}
+
+/**
+ * Returns a selector of a student's `{ entry, evaluation, values, isLocked, isChanged, hasConflict }`.
+ * It recomputes only a row whose inputs changed, so a keystroke costs the same on any roster.
+ */
+export function createRowSelector() {
+  const cache = new Map();
+  return ({ entries, evaluationsByStudentId, sheet, staff }, studentId) => {
+    const entry = entries[studentId];
+    const evaluation = evaluationsByStudentId.get(studentId);
+    const cached = cache.get(studentId);
+    if (
+      cached &&
+      cached.entry === entry &&
+      cached.evaluation === evaluation &&
+      cached.sheet === sheet &&
+      cached.staff === staff
+    )
+      return cached.row;
+    const inputs = { entry, evaluation, sheet, staff };
+    const row = { studentId, ...computeRowState(inputs) };
+    cache.set(studentId, { ...inputs, row });
+    return row;
+  };
+}
+
+/** Turns the rows of unsent `saves` back into entries, under the newer `entries` and with their first base. */
+export function restoreEntries(saves, entries) {
+  const restored = {};
+  const addEntry = (studentId, entry) => {
+    restored[studentId] = { ...entry, base: (restored[studentId] ?? entry).base };
+  };
+  for (const row of saves.flatMap((save) => save.input.rows))
+    addEntry(row.studentId, { ...buildEntry(row), base: row.base });
+  for (const [studentId, entry] of Object.entries(entries)) addEntry(studentId, entry);
+  return restored;
+}

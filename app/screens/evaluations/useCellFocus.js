@@ -1,0 +1,90 @@
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+// Keeps the active row in the upper part of the list, with the next rows in view below it.
+const ACTIVE_ROW_POSITION = 0.35;
+
+function getCellKey({ studentId, column }) {
+  return `${studentId}/${column}`;
+}
+
+function createCellFocus(store, listRef, layoutRef) {
+  const inputsByKey = new Map();
+  // A cell that is scrolled or filtered out of the list takes the focus when it mounts.
+  let awaitedCell = null;
+
+  function scrollToRow(studentId) {
+    const index = layoutRef.current.members.findIndex(({ id }) => id === studentId);
+    const list = listRef.current;
+    if (index < 0 || !list) return;
+    // scrollToIndex measures its way to a distant row in several renders; a mounted row needs none.
+    if (awaitedCell) return list.scrollToIndex({ index, viewPosition: ACTIVE_ROW_POSITION });
+    const rowTop = list.getLayout(index).y + list.getFirstItemOffset();
+    list.scrollToOffset({
+      offset: Math.max(0, rowTop - list.getWindowSize().height * ACTIVE_ROW_POSITION),
+      animated: false,
+    });
+  }
+
+  function focusCell(cell) {
+    const input = inputsByKey.get(getCellKey(cell));
+    awaitedCell = input ? null : cell;
+    store.setState({ activeCell: cell });
+    input?.focus();
+    scrollToRow(cell.studentId);
+  }
+
+  function registerInput(cell, input) {
+    const key = getCellKey(cell);
+    inputsByKey.set(key, input);
+    if (awaitedCell && getCellKey(awaitedCell) === key)
+      requestAnimationFrame(() => inputsByKey.has(key) && focusCell(cell));
+    return () => {
+      if (inputsByKey.get(key) === input) inputsByKey.delete(key);
+    };
+  }
+
+  /** Moves `step` (1 or -1) rows, past those that this person cannot edit. */
+  function moveToRow(step, column = store.getState().activeCell?.column) {
+    const { members, columns } = layoutRef.current;
+    const activeIndex = members.findIndex(({ id }) => id === store.getState().activeCell?.studentId);
+    const candidates =
+      step > 0 ? members.slice(activeIndex + 1) : members.slice(0, Math.max(0, activeIndex)).reverse();
+    const editableRows = candidates.map(({ id }) => store.getRow(id)).filter((row) => !row.isLocked);
+    const row =
+      (activeIndex < 0 && editableRows.find(({ values }) => values.status === 'blank')) || editableRows[0];
+    if (row) focusCell({ studentId: row.studentId, column: columns.includes(column) ? column : columns[0] });
+    else if (step > 0) Keyboard.dismiss();
+  }
+
+  function moveToNextCell() {
+    const { columns } = layoutRef.current;
+    const { activeCell } = store.getState();
+    const nextColumn = activeCell && columns[columns.indexOf(activeCell.column) + 1];
+    if (nextColumn) focusCell({ ...activeCell, column: nextColumn });
+    else moveToRow(1, columns[0]);
+  }
+
+  const revealAwaitedCell = () => awaitedCell && scrollToRow(awaitedCell.studentId);
+  return { focusCell, registerInput, moveToRow, moveToNextCell, revealAwaitedCell };
+}
+
+/** Moves the keyboard focus among the cells of `members` × `columns` without closing the keypad. */
+export function useCellFocus(store, members, columns) {
+  const listRef = useRef(null);
+  const layoutRef = useRef({ members, columns });
+  const focus = useMemo(() => createCellFocus(store, listRef, layoutRef), [store]);
+
+  useLayoutEffect(() => {
+    layoutRef.current = { members, columns };
+  }, [members, columns]);
+  useEffect(() => {
+    // Absent acts on the active row, so a row that is no longer listed must not stay active.
+    const { activeCell } = store.getState();
+    if (activeCell && !members.some(({ id }) => id === activeCell.studentId))
+      store.setState({ activeCell: null });
+    focus.revealAwaitedCell();
+  }, [store, focus, members]);
+
+  return { listRef, focus };
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { removeDuplicates } from '@batchslate/functions/domain/collections';
+import { buildExamSheet, buildGeneralSheet, sortSheetsByDate } from '@batchslate/functions/domain/sheets';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useIsOnline } from '../../hooks/useSession';
+import { loadSheetSummary } from '../../services/reads/sheetSummaries';
+import { useDraftStore } from '../../stores/draftStore';
+import { useOutboxStore } from '../../stores/outboxStore';
+
+const GENERAL_PAGE_SIZE = 10;
+
+/** A list under an open grid waits to be shown again before it spends reads. */
+export function useSheetSummary(name, params, version) {
+  const { data } = useQuery({
+    queryKey: [name, params, version],
+    queryFn: () => loadSheetSummary(name, params, version),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    retry: 3,
+  });
+  return data ?? null;
+}
+
+function listGeneralDates(unsentItems, batchId) {
+  return unsentItems
+    .filter(({ route }) => route.name === 'Sheet' && route.params.batchId === batchId)
+    .flatMap(({ route }) => route.params.date ?? []);
+}
+
+/** Returns a batch's `sheets`, newest first, including general ones that exist only on this phone. */
+export function useSheetList(batchId) {
+  const examSets = useDocuments('batchExamSets', { batchId });
+  const latest = useDocuments('latestEvaluations', { batchId, limit: 1 });
+  const version = useIsOnline() && latest.isLive ? (latest.storedDocuments[0]?.saveId ?? 'empty') : null;
+
+  const [dateCount, setDateCount] = useState(GENERAL_PAGE_SIZE);
+  const storedDates = useSheetSummary('generalSheetDates', { batchId, dateCount }, version) ?? [];
+  const queuedDates = useOutboxStore(useShallow(({ saves }) => listGeneralDates(saves, batchId)));
+  const draftDates = useDraftStore(
+    useShallow(({ draftsByKey }) => listGeneralDates(Object.values(draftsByKey), batchId)),
+  );
+  const generalSheets = removeDuplicates([...storedDates, ...queuedDates, ...draftDates]).map((date) =>
+    buildGeneralSheet({ batchId, date }),
+  );
+
+  return {
+    query: examSets,
+    sheets: sortSheetsByDate([...examSets.documents.map(buildExamSheet), ...generalSheets]).reverse(),
+    version,
+    loadEarlier: storedDates.length >= dateCount && (() => setDateCount(dateCount * 2)),
+  };
+}

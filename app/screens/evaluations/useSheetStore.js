@@ -1,0 +1,94 @@
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { getSheetId } from '@batchslate/functions/domain/sheets';
+import { useAction } from '../../hooks/useAction';
+import { useCurrentStaff } from '../../hooks/useSession';
+import { discardSaves, enqueueSave } from '../../services/saves/outbox';
+import { listSendableSaves } from '../../services/saves/saveDependencies';
+import { getDraft, removeDraft, storeDraft } from '../../services/storage/drafts';
+import { useOutboxStore } from '../../stores/outboxStore';
+import { restoreEntries } from './sheetEntries';
+import { getSheetDraftKey, getSheetRoute } from './sheetRoutes';
+import { createSheetStore } from './sheetStore';
+
+export function listSheetSaves(saves, sheetId) {
+  return saves.filter(({ name, input }) => name === 'saveEvaluations' && getSheetId(input) === sheetId);
+}
+
+/** Returns the sheet's rejected saves, and the later ones that they hold up. */
+function selectRejectedSaves({ saves }, sheetId) {
+  const sheetSaves = listSheetSaves(saves, sheetId);
+  if (!sheetSaves.some((save) => save.rejection)) return [];
+  const sendableSaves = listSendableSaves(saves);
+  return sheetSaves.filter((save) => !sendableSaves.includes(save));
+}
+
+/** Connects a sheet's editing state to its stored draft and to the outbox. */
+export function useSheetStore({ sheet, batchName, evaluations }) {
+  const staff = useCurrentStaff();
+  const draftKey = getSheetDraftKey(sheet.id);
+  const label = `Scores: ${sheet.title}, ${batchName}`;
+  const context = useMemo(
+    () => ({
+      sheet,
+      staff,
+      evaluationsByStudentId: new Map(evaluations.map((evaluation) => [evaluation.studentId, evaluation])),
+    }),
+    [sheet, staff, evaluations],
+  );
+  const [store] = useState(() => createSheetStore(context, getDraft(draftKey)?.data.entries));
+  const action = useAction((saveError) => store.setState({ saveError }));
+  useLayoutEffect(() => store.setState(context), [store, context]);
+
+  const keepDraft = useCallback(
+    async (entries) => {
+      const isEmpty = Object.keys(entries).length === 0;
+      const write = isEmpty
+        ? removeDraft(draftKey)
+        : storeDraft(draftKey, { label, route: getSheetRoute(sheet), data: { entries } });
+      const isDraftKept = await write.then(
+        () => true,
+        () => false,
+      );
+      if (store.getState().isDraftKept !== isDraftKept) store.setState({ isDraftKept });
+      return isDraftKept;
+    },
+    [store, draftKey, label, sheet],
+  );
+  useEffect(
+    () => store.subscribe(({ entries }, previous) => entries !== previous.entries && keepDraft(entries)),
+    [store, keepDraft],
+  );
+
+  // A rejected save becomes the draft again, and leaves the outbox only once that is stored.
+  const rejectedSaves = useOutboxStore(useShallow((state) => selectRejectedSaves(state, sheet.id)));
+  useEffect(() => {
+    if (rejectedSaves.length === 0) return;
+    const entries = restoreEntries(rejectedSaves, store.getState().entries);
+    store.setState({
+      entries,
+      undoSteps: [],
+      saveError: rejectedSaves.find((save) => save.rejection).rejection.message,
+    });
+    keepDraft(entries).then((isKept) => isKept && discardSaves(rejectedSaves));
+  }, [store, rejectedSaves, keepDraft]);
+
+  async function saveChangedRows() {
+    const state = store.getState();
+    const rows = store
+      .selectChangedRows(state)
+      .map(({ studentId, entry, values }) => ({ studentId, base: entry.base, ...values }));
+    const { batchId, examSetId, date } = sheet;
+    const saveId =
+      rows.length > 0 &&
+      (await enqueueSave({
+        name: 'saveEvaluations',
+        input: { batchId, examSetId, date, rows },
+        label,
+        route: getSheetRoute(sheet),
+      }));
+    store.clearSubmitted(state.entries, { saveId, savedStudentIds: rows.map(({ studentId }) => studentId) });
+  }
+
+  return { store, save: () => action.run(saveChangedRows) };
+}

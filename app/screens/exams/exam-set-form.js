@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { examSetFieldsSchema } from '@batchslate/functions/domain/schemas/exams';
+import { formatCount } from '@batchslate/functions/domain/text';
+import { BatchSelectField } from '../../components/form/BatchSelectField';
+import { DateField } from '../../components/form/DateTimeField';
+import { FieldPair } from '../../components/form/Field';
+import { FormField } from '../../components/form/FormField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { ScreenGate } from '../../components/ScreenGate';
+import { useDocument } from '../../hooks/useDocuments';
+import { useInstituteClock } from '../../hooks/useLookups';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { joinDetails } from '../../utils/formatText';
+import { QuestionChooser } from './QuestionChooser';
+import { TotalFields } from './TotalFields';
+
+function ExamSetForm({ record, batchId = '' }) {
+  const navigation = useNavigation();
+  const { date } = useInstituteClock();
+  const form = useRecordForm({
+    saveName: 'saveExamSet',
+    schema: examSetFieldsSchema,
+    noun: 'Test',
+    record,
+    defaults: { title: '', batchId, date, itemIds: [], itemMarks: {}, totalMarks: '', split: null },
+    // The server builds `itemMarks` itself; this copy shows while the save is queued.
+    wrapSave: (fields, save) =>
+      save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } }),
+    onSaved: record
+      ? null
+      : ({ id, fields }) => navigation.replace('Sheet', { batchId: fields.batchId, examSetId: id }),
+  });
+  const [itemIds, totalMarks] = useWatch({ control: form.methods.control, name: ['itemIds', 'totalMarks'] });
+  const subtitle = joinDetails(
+    itemIds.length > 0 ? formatCount(itemIds.length, 'question') : 'Paper test',
+    totalMarks && `out of ${totalMarks}`,
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={record ? 'Edit test' : 'New test'}
+      subtitle={subtitle}
+      submitLabel="Save test"
+    >
+      <FormField name="title" label="Title" placeholder="Weekly test 1" />
+      <FieldPair>
+        <FormField name="batchId" label="Batch" component={BatchSelectField} />
+        <FormField name="date" label="Date" component={DateField} />
+      </FieldPair>
+      <TotalFields />
+      <QuestionChooser savedItemMarks={record?.itemMarks} />
+    </FormScreen>
+  );
+}
+
+export function ExamSetFormScreen({ batchId, examSetId }) {
+  const examSet = useDocument('batchExamSets', { batchId }, examSetId);
+  return (
+    <ScreenGate title="Test" queries={[examSet]}>
+      <ExamSetForm record={examSet.document} batchId={batchId} />
+    </ScreenGate>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/ListRow';
+
+export function StudentRow({ student: { id, name }, detail, trailing }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={name}
+      detail={detail}
+      leading={<Avatar id={id} name={name} />}
+      trailing={trailing}
+      onPress={() => navigation.navigate('StudentDetail', { studentId: id })}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { summarizeStudent } from '@batchslate/functions/domain/results';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { LabelButton } from '../../components/LabelButton';
+import { ListRow } from '../../components/ListRow';
+import { findUnreadyQuery } from '../../components/QueryGate';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { ScreenGate } from '../../components/ScreenGate';
+import { StatTiles } from '../../components/StatTiles';
+import { StatusLine } from '../../components/StatusLine';
+import { LAYOUT } from '../../constants/theme';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useDocumentsById } from '../../hooks/useLookups';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useReportSharing } from '../../hooks/useReportSharing';
+import { formatDate } from '../../utils/formatDates';
+import { formatParts, formatRank, formatScoreOutOf } from '../../utils/formatMarks';
+import { joinDetails } from '../../utils/formatText';
+import { openSheet } from '../evaluations/sheetRoutes';
+import { MarkText } from '../results/MarkText';
+import { buildReportCard, listStudentStats } from '../results/resultReports';
+import { TrendChart } from '../results/TrendChart';
+import { StudentActions } from './StudentActions';
+import { describeEnrollments, getStudentDirectory } from './studentDirectory';
+import { useStudentResults } from './useStudentResults';
+
+function ContactRow({ student: { id, name, phone, guardianPhone } }) {
+  const openUrl = useOpenUrl();
+  const calledPhone = phone ?? guardianPhone;
+  return (
+    <ListRow
+      title={phone ?? 'No phone'}
+      detail={guardianPhone ? `Guardian ${guardianPhone}` : 'No guardian phone'}
+      leading={<Avatar id={id} name={name} />}
+      trailing={
+        calledPhone && (
+          <IconButton
+            variant="soft"
+            icon="call"
+            label={`Call ${calledPhone}`}
+            onPress={() => openUrl(`tel:${calledPhone}`)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function Progress({ results: { marks, trend, batchIds, trendBatchId, setTrendBatchId }, batchesById }) {
+  const latestRank = trend.findLast(({ rank }) => rank)?.rank;
+  const { concern } = summarizeStudent(marks);
+  return (
+    <>
+      <StatTiles
+        stats={{ ...listStudentStats(marks), 'Latest rank': latestRank && formatRank(latestRank) }}
+      />
+      {concern && <StatusLine tone="error" icon="flag-outline" message={concern} />}
+      {batchIds.length > 1 && (
+        <View style={LAYOUT.wrap}>
+          {batchIds.map((id) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={batchesById.get(id)?.name}
+              isSelected={id === trendBatchId}
+              onPress={() => setTrendBatchId(id)}
+            />
+          ))}
+        </View>
+      )}
+      {trend.length > 1 && <TrendChart points={trend} />}
+    </>
+  );
+}
+
+function StudentDetail({ student }) {
+  const navigation = useNavigation();
+  const batchesById = useDocumentsById('batches');
+  const results = useStudentResults(student.id);
+  const sharing = useReportSharing();
+  const subtitle = describeEnrollments(student, batchesById);
+  const { marks, queries } = results;
+  const hasMarks = marks.length > 0 && !findUnreadyQuery(queries);
+  const shareReportCard = () =>
+    sharing.share('pdf', () => buildReportCard({ student, subtitle, marks, batchesById }));
+
+  return (
+    <Screen
+      title={student.name}
+      subtitle={subtitle}
+      actions={<StudentActions student={student} />}
+      footer={
+        sharing.isAllowed &&
+        hasMarks && (
+          <LabelButton
+            icon="document-text"
+            label="Report card"
+            isBusy={sharing.isRunning}
+            disabledReason={sharing.disabledReason}
+            onPress={shareReportCard}
+          />
+        )
+      }
+    >
+      <RecordList
+        queries={queries}
+        items={[...marks].reverse()}
+        header={
+          <>
+            <ContactRow student={student} />
+            {hasMarks && <Progress results={results} batchesById={batchesById} />}
+          </>
+        }
+        empty={{ icon: 'ribbon-outline', message: 'No marks yet.' }}
+        renderItem={(mark) => (
+          <ListRow
+            title={mark.sheet.title}
+            detail={joinDetails(
+              formatDate(mark.sheet.date),
+              results.batchIds.length > 1 && batchesById.get(mark.batchId)?.name,
+              formatParts(mark.parts),
+              mark.remark,
+            )}
+            trailing={<MarkText mark={mark}>{formatScoreOutOf(mark)}</MarkText>}
+            onPress={() => openSheet(navigation, mark.sheet)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function StudentDetailScreen({ studentId }) {
+  const rosters = useDocuments('rosters');
+  const [student] = getStudentDirectory(
+    rosters.documents
+      .filter(({ members }) => members[studentId])
+      .map(({ id, members }) => ({ id, members: { [studentId]: members[studentId] } })),
+  );
+  const lookup = { status: rosters.isLive ? 'missing' : 'unavailable' };
+  return (
+    <ScreenGate title="Student" queries={student ? [] : [rosters, lookup]}>
+      <StudentDetail student={student} />
+    </ScreenGate>
+  );
+}

@@ -1,0 +1,33 @@
+import { sortByText } from '@batchslate/functions/domain/collections';
+
+const directoriesByRosters = new WeakMap();
+
+function buildDirectory(rosters) {
+  const studentsById = new Map();
+  for (const { id: batchId, members } of rosters) {
+    for (const id in members) {
+      const { name, roll, phone, guardianPhone, hasLogin, leftOn } = members[id];
+      const known = studentsById.get(id);
+      // A past membership holds outdated details, so it never replaces what is known.
+      if (known && leftOn) continue;
+      const batchIds = leftOn ? [] : [...(known?.batchIds ?? []), batchId];
+      const rolls = leftOn ? [] : [...(known?.rolls ?? []), roll];
+      studentsById.set(id, { id, name, phone, guardianPhone, hasLogin, batchIds, rolls });
+    }
+  }
+  return sortByText([...studentsById.values()], 'name');
+}
+
+/** Lists each student of `rosters` once, by name. `rolls[i]` is their roll in `batchIds[i]`. */
+export function getStudentDirectory(rosters) {
+  if (!directoriesByRosters.has(rosters)) directoriesByRosters.set(rosters, buildDirectory(rosters));
+  return directoriesByRosters.get(rosters);
+}
+
+export function describeEnrollments({ batchIds, rolls }, batchesById) {
+  return (
+    batchIds
+      .map((id, index) => `${batchesById.get(id)?.name ?? 'Batch'} · roll ${rolls[index]}`)
+      .join(', ') || 'Not in a batch'
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@batchslate/functions/domain/text';
+import { WAITING_BADGE } from '../../components/Badge';
+import { discardSaves, retrySave } from '../../services/saves/outbox';
+import { listSendableSaves } from '../../services/saves/saveDependencies';
+import { removeDraft } from '../../services/storage/drafts';
+import { requestConfirmation } from '../../stores/confirmationStore';
+import { useDraftStore } from '../../stores/draftStore';
+import { useOutboxStore } from '../../stores/outboxStore';
+import { joinDetails } from '../../utils/formatText';
+
+// These causes can pass without any change to the save itself.
+const RETRYABLE_CODES = ['server-error', 'forbidden', 'not-authorized'];
+
+async function confirmAndDiscard(label, discard) {
+  const confirmation = {
+    title: 'Discard this?',
+    message: `${label}\nWhat has not reached the server will be lost.`,
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  };
+  if (await requestConfirmation(confirmation)) await discard();
+}
+
+/** Lists the outbox's saves, then the drafts, each with what the person can do about it. */
+export function useUnsentWork() {
+  const navigation = useNavigation();
+  const { saves, inFlightSaveId } = useOutboxStore();
+  const draftsByKey = useDraftStore((state) => state.draftsByKey);
+  const sendableSaves = listSendableSaves(saves);
+
+  function describeSave(save) {
+    const { saveId, label, input, route, rejection } = save;
+    const isHeld = !rejection && !sendableSaves.includes(save);
+    const params = { ...route.params, ...(input.base === null && { newId: input.id }) };
+    return {
+      id: saveId,
+      label,
+      detail: joinDetails(
+        input.rows && formatCount(input.rows.length, 'row'),
+        rejection?.message,
+        isHeld && 'Waits for an earlier save that was not stored',
+      ),
+      badge: rejection ? { label: 'Not stored', tone: 'error' } : WAITING_BADGE,
+      open: rejection && (() => navigation.navigate(route.name, params)),
+      retry: RETRYABLE_CODES.includes(rejection?.code) && (() => retrySave(save)),
+      discard: () => confirmAndDiscard(label, () => discardSaves([save])),
+      discardBlocker: saveId === inFlightSaveId && 'Already on its way',
+    };
+  }
+
+  function describeDraft([key, { label, route }]) {
+    return {
+      id: key,
+      label,
+      detail: 'Open it and save to send it',
+      badge: { label: 'Draft on this phone' },
+      open: () => navigation.navigate(route.name, route.params),
+      discard: () => confirmAndDiscard(label, () => removeDraft(key)),
+    };
+  }
+
+  return [...saves.map(describeSave), ...Object.entries(draftsByKey).map(describeDraft)];
+}

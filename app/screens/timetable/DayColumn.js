@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+  convertMinutesToTime,
+  convertTimeToMinutes,
+  getDurationMinutes,
+} from '@batchslate/functions/domain/schedule';
+import { InverseText } from '../../components/AppText';
+import { getGradientName, Gradient } from '../../components/Gradient';
+import { Touchable } from '../../components/Touchable';
+import { COLORS } from '../../constants/colors';
+import { RADIUS, SIZE, SPACING } from '../../constants/theme';
+import { formatDayName } from '../../utils/formatDates';
+import { formatPeriod, formatTime } from '../../utils/formatTimes';
+
+export const HOUR_HEIGHT = SIZE.addButton;
+
+function MeetingBlock({ meeting, firstHour }) {
+  const navigation = useNavigation();
+  const { batchId, batchName, day, hasClash, laneIndex, laneCount } = meeting;
+  const frame = {
+    top: (convertTimeToMinutes(meeting.startTime) / 60 - firstHour) * HOUR_HEIGHT,
+    height: (getDurationMinutes(meeting) / 60) * HOUR_HEIGHT,
+    left: `${(laneIndex / laneCount) * 100}%`,
+    width: `${100 / laneCount}%`,
+  };
+  return (
+    <Touchable
+      label={`${batchName}, ${formatDayName(day)} ${formatPeriod(meeting)}${hasClash ? ', clash' : ''}`}
+      onPress={() => navigation.navigate('BatchDetail', { batchId })}
+      style={[styles.frame, frame]}
+    >
+      <Gradient name={getGradientName(batchId)} style={[styles.block, hasClash && styles.clashing]}>
+        <InverseText variant="tag" isCentered maxFontSizeMultiplier={1.2}>
+          {batchName}
+        </InverseText>
+      </Gradient>
+    </Touchable>
+  );
+}
+
+/** `meetings` come from layOutMeetings. With `onPressSlot`, the free space of each hour is a button. */
+export function DayColumn({ day, hours, meetings, width, onPressSlot }) {
+  return (
+    <View style={[styles.column, { width }]}>
+      {hours.map((hour) => {
+        const startTime = convertMinutesToTime(hour * 60);
+        if (!onPressSlot) return <View key={hour} style={styles.slot} />;
+        return (
+          <Touchable
+            key={hour}
+            label={`New batch on ${formatDayName(day)} at ${formatTime(startTime)}`}
+            onPress={() => onPressSlot({ day, startTime })}
+            style={styles.slot}
+          />
+        );
+      })}
+      {meetings.map((meeting) => (
+        <MeetingBlock key={meeting.id} meeting={meeting} firstHour={hours[0]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { borderLeftWidth: 1, borderColor: COLORS.border },
+  slot: { height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: COLORS.border },
+  frame: { position: 'absolute', padding: 1 },
+  block: { flex: 1, overflow: 'hidden', paddingTop: SPACING.xs, borderRadius: RADIUS.small },
+  clashing: { borderWidth: 3, borderColor: COLORS.selection },
+});

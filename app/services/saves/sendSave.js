@@ -1,0 +1,47 @@
+import { AUTHORED_TYPES, isCorrection } from '@batchslate/functions/domain/authoredDocuments';
+import { indexById } from '@batchslate/functions/domain/collections';
+import { matchesBaseVersion } from '@batchslate/functions/domain/versions';
+import { getCurrentStaff } from '../../stores/sessionStore';
+import { scheduleConnectionCheck } from '../connection';
+import { ConnectionError } from '../errors';
+import { callFunction } from '../firebase/callables';
+import { commitAuthoredWrites } from '../firebase/firestoreWrites';
+import { removeFiles } from '../media';
+import { listCachedDocuments } from '../reads/liveQueries';
+import { releaseDeliveredSaves, retainConfirmedSave } from './confirmedSaves';
+import { listSaveChanges, SAVE_TYPES } from './saveTypes';
+
+/** Resolves to true if `save` was stored as a client write. The rules do not say why they deny one. */
+async function tryDirectWrite(save, staff) {
+  const type = AUTHORED_TYPES[save.name];
+  if (!type) return false;
+  const cachedById = indexById(listCachedDocuments(type.collection));
+  const writes = listSaveChanges(save).map((change) => ({
+    change,
+    stored: cachedById.get(change.id) ?? null,
+  }));
+  const isOwnAndFresh = writes.every(
+    ({ change, stored }) => matchesBaseVersion(stored, change.base) && !isCorrection(type, stored, staff),
+  );
+  return isOwnAndFresh && commitAuthoredWrites(type, { writes, staff, saveId: save.saveId });
+}
+
+/** Sends `{ saveId, name, input }` once. It is safe to send the same save again. */
+export async function sendSave(save) {
+  const { saveId, name, input, obsoleteFileKeys = [] } = save;
+  const staff = getCurrentStaff();
+  try {
+    const result = (await tryDirectWrite(save, staff))
+      ? {}
+      : await callFunction('runCommand', { saveId, name, input });
+    removeFiles(obsoleteFileKeys);
+    if (SAVE_TYPES[name] && getCurrentStaff()?.id === staff.id) {
+      retainConfirmedSave(save);
+      releaseDeliveredSaves(listCachedDocuments(SAVE_TYPES[name].collection));
+    }
+    return result;
+  } catch (error) {
+    if (error instanceof ConnectionError) scheduleConnectionCheck();
+    throw error;
+  }
+}

@@ -1,0 +1,87 @@
+import AxeBuilder from '@axe-core/playwright';
+import { randomUUID } from 'node:crypto';
+import { hasPermission } from '@batchslate/functions/domain/permissions';
+import { Dataset } from '../../dev/demo/Dataset.js';
+import { ALL_ROUTES, buildPath, buildRouteTour } from '../support/routeTour.js';
+import { expect, test } from './fixtures.js';
+
+const TOUR_TIMEOUT_MS = 600000;
+const MIN_TARGET_SIZE = 44;
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+function listSmallTargets(page) {
+  return page
+    .locator('button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]')
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map((element) => element.outerHTML),
+      MIN_TARGET_SIZE,
+    );
+}
+
+/** Also saves a screenshot under .local/screenshots, for a person to look at. */
+async function expectAccessibleScreen({ page }, name) {
+  await page.screenshot({ path: `.local/screenshots/${name}.png` });
+  expect.soft(await listSeriousViolations(page), name).toEqual([]);
+  expect.soft(await listSmallTargets(page), name).toEqual([]);
+}
+
+for (const [login, width] of [
+  ['owner', 390],
+  ['admin', 320],
+  ['teacher', 1024],
+  ['assistant', 390],
+]) {
+  test(`every screen loads for the ${login} at ${width} wide, or refuses the role`, async ({ openApp }) => {
+    test.setTimeout(TOUR_TIMEOUT_MS);
+    const { dataset, staff, stops } = buildRouteTour(`${randomUUID()}.example.com`);
+    const device = await openApp(dataset, staff[login], '/', {
+      viewport: { width, height: width < 390 ? 640 : 844 },
+    });
+
+    for (const [routeName, { permission }] of Object.entries(ALL_ROUTES)) {
+      const [params, loadedText] = stops[routeName];
+      const isAllowed = !permission || hasPermission(staff[login], permission);
+      await device.page.goto(buildPath(routeName, params));
+      await expect
+        .soft(device.findText(isAllowed ? loadedText : 'Your role cannot open this'), routeName)
+        .toBeVisible();
+      if (isAllowed) await expectAccessibleScreen(device, `${login}/${routeName}`);
+    }
+  });
+}
+
+const EMPTY_HINTS = {
+  Home: 'No classes today',
+  Batches: 'No batches yet',
+  Evaluations: 'There is no batch to evaluate yet',
+  Students: 'No students yet',
+  Timetable: 'No classes on',
+  Requests: 'No pending requests',
+  Courses: 'No courses yet',
+  Content: 'Subjects belong to a course',
+  Exams: 'Subjects belong to a course',
+  Announcements: 'No announcements yet',
+  Banners: 'No banners yet',
+  Export: '0 rows',
+  AuditLog: 'Nothing has been recorded yet',
+};
+
+test('every list of an empty institute shows its hint', async ({ openApp }) => {
+  const dataset = new Dataset();
+  const device = await openApp(dataset, dataset.addStaff({ role: 'super_admin' }));
+  for (const [routeName, hint] of Object.entries(EMPTY_HINTS)) {
+    await device.page.goto(buildPath(routeName));
+    await expect(device.findText(hint), routeName).toBeVisible();
+    await expectAccessibleScreen(device, `empty/${routeName}`);
+  }
+});
