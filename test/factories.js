@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
 import { Dataset } from '../dev/demo/Dataset.js';
 
 export const STUDENT_NAMES = [
@@ -12,8 +13,7 @@ export const STUDENT_NAMES = [
   'Omar Faruk',
 ];
 
-export const PNG_DATA_URL =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==';
+export const PNG_DATA_URL = `data:image/png;base64,${fs.readFileSync('assets/favicon.png', 'base64')}`;
 
 export function addStudents(dataset, batch, studentCount) {
   return Array.from({ length: studentCount }, (_, index) =>

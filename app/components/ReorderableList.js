@@ -38,7 +38,7 @@ export function ReorderableList({ documents, moveCommand, canMoveItem, renderIte
     const dragHandle = canMove && (
       <IconButton
         icon="reorder-two"
-        label={`Drag ${item.title}`}
+        label={`${isActive ? 'Dragging' : 'Drag'} ${item.title}`}
         disabled={Boolean(disabledReason)}
         onPressIn={drag}
       />

@@ -8,11 +8,15 @@ import { FadeIn } from './FadeIn';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 
-const LONG_TITLE_LENGTH = 24;
 const EXIT_BUTTONS = {
   back: { icon: 'arrow-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
 };
+
+function getTitleVariant(title) {
+  if (title.length <= 16) return 'title';
+  return title.length <= 24 ? 'heading' : 'strong';
+}
 
 export function DrawerButton() {
   const navigation = useNavigation();
@@ -45,11 +49,7 @@ export function ScreenHeader({ title, subtitle, exit, onExit, actions, children 
             <HeaderButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
           )}
           <View style={[LAYOUT.fill, styles.titles]}>
-            <InverseText
-              role="heading"
-              variant={title.length > LONG_TITLE_LENGTH ? 'strong' : 'title'}
-              maxFontSizeMultiplier={1.4}
-            >
+            <InverseText role="heading" variant={getTitleVariant(title)} maxFontSizeMultiplier={1.4}>
               {title}
             </InverseText>
             {Boolean(subtitle) && (

@@ -3,14 +3,10 @@ import { LIMITS } from '@batchslate/functions/domain/limits';
 import { listMembers, normalizeRoll } from '@batchslate/functions/domain/rosters';
 import { parseParts, parseScore } from '@batchslate/functions/domain/scores';
 import { normalizeDigits, normalizeText } from '@batchslate/functions/domain/text';
-import { guessIdentityColumns, isColumnOf, isPhoneLike, listHeadedColumns } from './tableColumns.js';
+import { guessIdentityColumns, isColumnOf, isScoreLike, listHeadedColumns } from './tableColumns.js';
 import { createTableProblem, interpretRows, readTableFile } from './tableReader.js';
 
 const STATED_MAXIMUM_PATTERN = /(?:out of |\(|[^\d\s] ?\/ ?)(\d{1,3}(?:\.\d+)?)\)?$/i;
-
-function isScoreLike(text) {
-  return !isPhoneLike(text) && !parseScore(text.replace(/\/[^/]*$/, ''), Number.MAX_SAFE_INTEGER).error;
-}
 
 /** Leaves `score` null when several columns could be it, so that the person chooses. */
 export function guessScoreColumns(table, split) {

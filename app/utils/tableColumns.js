@@ -1,3 +1,4 @@
+import { parseScore } from '@batchslate/functions/domain/scores';
 import { normalizeDigits, normalizeText } from '@batchslate/functions/domain/text';
 
 const GUARDIAN = /guardian|parent|father|mother|emergency|অভিভাবক|পিতা|মাতা/;
@@ -77,8 +78,12 @@ export function isPhoneLike(text) {
   return isNumberLike(text) && normalizeDigits(text).replace(/\D/g, '').length >= 9;
 }
 
+export function isScoreLike(text) {
+  return !isPhoneLike(text) && !parseScore(text.replace(/\/[^/]*$/, ''), Number.MAX_SAFE_INTEGER).error;
+}
+
 function isNameLike(text) {
-  return text.length > 2 && !/[\d@]/.test(normalizeDigits(text));
+  return !/[\d@]/.test(normalizeDigits(text)) && !isScoreLike(text);
 }
 
 /** Returns field → column index (or null) for the roll and name, by heading or else by content. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { createFieldError, DomainError } from '../domain/errors.js';
@@ -49,14 +50,14 @@ async function sendInvitation(mailGateway, { staff, institute, inviter }) {
   }
 }
 
-async function inviteStaff(context, { id, fields }) {
-  await context.loadForEdit('staff', { id, base: null });
+async function inviteStaff(context, { fields }) {
   await context.getDocuments('batches', fields.grantedBatchIds);
   const [existing] = await context.listDocuments('staff', [['email', '==', fields.email]]);
   if (existing) throw createFieldError('email', `${existing.name} already has this e-mail address`);
 
   const institute = await context.getInstitute();
-  const staff = createStaffRecord(context, id, fields);
+  // The id is also an Auth uid, so a caller who chose it could sign in as any existing user.
+  const staff = createStaffRecord(context, randomUUID(), fields);
   publishStaffChange(context, staff, {
     action: 'invite',
     summary: `invited ${staff.name} as ${describeRole(staff.role)}`,
@@ -95,7 +96,7 @@ async function setStaffActive(context, { id, active }) {
 export const staffCommands = {
   inviteStaff: {
     permission: 'manageStaff',
-    schema: createRecordSaveSchema(invitationFieldsSchema),
+    schema: z.object({ fields: invitationFieldsSchema }),
     handler: inviteStaff,
   },
   saveStaff: {

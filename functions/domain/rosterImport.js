@@ -7,34 +7,41 @@ function getIdentityKey({ name, phone }) {
   return phone ? `${normalizeText(name)}/${phone}` : null;
 }
 
-/** Compares `row` with an enrolled `member` of the same name. */
-function isSameMember(row, member) {
-  if (row.phone && row.phone === member.phone) return true;
-  if (row.roll) return normalizeRoll(row.roll) === normalizeRoll(member.roll);
-  return ['phone', 'guardianPhone'].every(
-    (field) => !row[field] || !member[field] || row[field] === member[field],
-  );
-}
+const PHONE_FIELDS = ['phone', 'guardianPhone'];
 
-/** Each member matches at most one row, so two namesakes without phones stay two students. */
+// Ways in which a row is an enrolled member of the same name, strongest first. A rule that is
+// not `isCertain` matches each member at most once, so two namesakes stay two students.
+const MATCH_RULES = [
+  { isCertain: true, isMatch: (row, member) => row.phone && row.phone === member.phone },
+  {
+    isCertain: true,
+    isMatch: (row, member) => row.roll && normalizeRoll(row.roll) === normalizeRoll(member.roll),
+  },
+  { isMatch: (row, member) => !row.roll && PHONE_FIELDS.every((field) => row[field] === member[field]) },
+  {
+    isMatch: (row, member) =>
+      !row.roll &&
+      PHONE_FIELDS.every((field) => !row[field] || !member[field] || row[field] === member[field]),
+  },
+];
+
 function findEnrolledRows(rows, members) {
   const membersByName = groupBy(
     members.filter(({ leftOn }) => !leftOn),
     ({ name }) => normalizeText(name),
   );
-  const countDetails = (row) => [row.roll, row.phone, row.guardianPhone].filter(Boolean).length;
   const enrolledRows = new Set();
-  // Rows with more details choose first, and prefer a member whose phones are exactly theirs.
-  for (const row of [...rows].sort((first, second) => countDetails(second) - countDetails(first))) {
-    const namesakes = membersByName.get(normalizeText(row.name)) ?? [];
-    const matches = namesakes.filter((member) => isSameMember(row, member));
-    const member =
-      matches.find(
-        ({ phone, guardianPhone }) => phone === row.phone && guardianPhone === row.guardianPhone,
-      ) ?? matches[0];
-    if (!member) continue;
-    namesakes.splice(namesakes.indexOf(member), 1);
-    enrolledRows.add(row);
+  const matchedMembers = new Set();
+  for (const { isCertain, isMatch } of MATCH_RULES) {
+    for (const row of rows.filter((candidate) => !enrolledRows.has(candidate))) {
+      const namesakes = membersByName.get(normalizeText(row.name)) ?? [];
+      const member = namesakes.find(
+        (namesake) => (isCertain || !matchedMembers.has(namesake)) && isMatch(row, namesake),
+      );
+      if (!member) continue;
+      matchedMembers.add(member);
+      enrolledRows.add(row);
+    }
   }
   return enrolledRows;
 }

@@ -176,6 +176,7 @@ export function listDaysSharingTime(batch, day) {
 /**
  * Returns the nearest earlier and the nearest later period, of the same length as `day`'s
  * meeting and within SUGGESTION_RANGE, that are free on every day that shares its time.
+ * Returns none when the current period is free.
  */
 export function suggestFreePeriods(batch, otherBatches, day) {
   const meetings = listMeetings({ ...batch, days: listDaysSharingTime(batch, day) });
@@ -191,6 +192,11 @@ export function suggestFreePeriods(batch, otherBatches, day) {
   const duration = getDurationMinutes(meetings[0]);
   const earliestStart = convertTimeToMinutes(SUGGESTION_RANGE.startTime);
   const latestStart = convertTimeToMinutes(SUGGESTION_RANGE.endTime) - duration;
+  const currentStart = convertTimeToMinutes(meetings[0].startTime);
+  const isFree = (start) =>
+    busyRanges.every((range) => range.end <= start || range.start >= start + duration);
+  if (isFree(currentStart)) return [];
+
   // The nearest free start always touches a busy range or an end of the allowed range.
   const freeStarts = [
     earliestStart,
@@ -198,10 +204,8 @@ export function suggestFreePeriods(batch, otherBatches, day) {
     ...busyRanges.flatMap(({ start, end }) => [start - duration, end]),
   ]
     .filter((start) => start >= earliestStart && start <= latestStart)
-    .filter((start) => busyRanges.every((range) => range.end <= start || range.start >= start + duration))
+    .filter(isFree)
     .sort((first, second) => first - second);
-
-  const currentStart = convertTimeToMinutes(meetings[0].startTime);
   return [
     freeStarts.findLast((start) => start < currentStart),
     freeStarts.find((start) => start > currentStart),

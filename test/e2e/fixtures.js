@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { backend } from '../support/backend.js';
 import { Device } from '../support/Device.js';
+import { expectAccessibleScreen } from './accessibility.js';
 
 // The browser and the Firestore SDK log these for a refused request and for a cut network.
 const NETWORK_LOG_PATTERN =
@@ -16,9 +17,10 @@ export const test = baseTest.extend({
     const consoleMessages = [];
 
     await use(async (dataset, staff, path = '/', contextOptions = {}) => {
-      if (!storedDatasets.has(dataset)) await backend.storeDataset(dataset);
+      if (dataset && !storedDatasets.has(dataset)) await backend.storeDataset(dataset);
       storedDatasets.add(dataset);
       const device = await Device.open(browser, { reducedMotion: 'reduce', ...contextOptions });
+      device.expectAccessible = (name) => expectAccessibleScreen(device.page, name);
       devices.push(device);
       device.page.on('pageerror', (error) => consoleMessages.push(error.stack));
       device.page.on(
@@ -30,7 +32,7 @@ export const test = baseTest.extend({
       return device;
     });
 
-    await Promise.all(devices.map(({ context }) => context.close()));
+    await Promise.all(devices.map((device) => device.close()));
     expect(consoleMessages.filter((message) => !NETWORK_LOG_PATTERN.test(message))).toEqual([]);
   },
 });

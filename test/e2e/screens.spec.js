@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { randomUUID } from 'node:crypto';
 import { hasPermission } from '@batchslate/functions/domain/permissions';
 import { Dataset } from '../../dev/demo/Dataset.js';
@@ -6,34 +5,6 @@ import { ALL_ROUTES, buildPath, buildRouteTour } from '../support/routeTour.js';
 import { expect, test } from './fixtures.js';
 
 const TOUR_TIMEOUT_MS = 600000;
-const MIN_TARGET_SIZE = 44;
-
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
-
-function listSmallTargets(page) {
-  return page
-    .locator('button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]')
-    .filter({ visible: true })
-    .evaluateAll(
-      (elements, minSize) =>
-        elements
-          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
-          .map((element) => element.outerHTML),
-      MIN_TARGET_SIZE,
-    );
-}
-
-/** Also saves a screenshot under .local/screenshots, for a person to look at. */
-async function expectAccessibleScreen({ page }, name) {
-  await page.screenshot({ path: `.local/screenshots/${name}.png` });
-  expect.soft(await listSeriousViolations(page), name).toEqual([]);
-  expect.soft(await listSmallTargets(page), name).toEqual([]);
-}
 
 for (const [login, width] of [
   ['owner', 390],
@@ -55,7 +26,7 @@ for (const [login, width] of [
       await expect
         .soft(device.findText(isAllowed ? loadedText : 'Your role cannot open this'), routeName)
         .toBeVisible();
-      if (isAllowed) await expectAccessibleScreen(device, `${login}/${routeName}`);
+      if (isAllowed) await device.expectAccessible(`${login}/${routeName}`);
     }
   });
 }
@@ -82,6 +53,6 @@ test('every list of an empty institute shows its hint', async ({ openApp }) => {
   for (const [routeName, hint] of Object.entries(EMPTY_HINTS)) {
     await device.page.goto(buildPath(routeName));
     await expect(device.findText(hint), routeName).toBeVisible();
-    await expectAccessibleScreen(device, `empty/${routeName}`);
+    await device.expectAccessible(`empty/${routeName}`);
   }
 });

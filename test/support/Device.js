@@ -1,5 +1,6 @@
 import { getCodeReference } from '@batchslate/functions/signIn/signInCodes';
 import { backend } from './backend.js';
+import { trackListenChannels } from './listenChannels.js';
 import { readSignInCode } from './testBackend.js';
 import { APP_URL } from './webApp.js';
 
@@ -21,6 +22,12 @@ export class Device {
   constructor(page) {
     this.page = page;
     this.context = page.context();
+    this.terminateChannels = trackListenChannels(page);
+  }
+
+  async close() {
+    await this.context.close();
+    await this.terminateChannels();
   }
 
   /** A string `name` must match whole; pass a RegExp to match a part. */
@@ -81,6 +88,28 @@ export class Device {
   async chooseFile(buttonName, file) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapButton(buttonName)]);
     await chooser.setFiles(file);
+  }
+
+  async dragButton(sourceName, targetName) {
+    await this.findButton(sourceName).hover();
+    const { x, y, width, height } = await this.findButton(targetName).boundingBox();
+    await this.page.mouse.down();
+    await this.findButton(sourceName.replace('Drag', 'Dragging')).waitFor();
+    await this.page.mouse.move(x + width / 2, y + height, { steps: 25 });
+    await this.page.mouse.up();
+  }
+
+  /** Returns all of the app's stored keys and values as one text. */
+  readStorage() {
+    return this.page.evaluate(() =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith('batchslate/'))
+        .join(),
+    );
+  }
+
+  listStoredFiles() {
+    return this.page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
   }
 
   async requestCode(email) {

@@ -20,7 +20,7 @@ export function StaleNotice({ form: { record, origin, reloadRecord }, describeCh
       <ButtonRow>
         <LabelButton
           variant="plain"
-          label="Reload"
+          label="Reload and drop my edits"
           onPress={() => reloadRecord({ shouldKeepEdits: false })}
         />
         <LabelButton

@@ -51,7 +51,7 @@ function summarizeWeek(batch, weekStartsOn) {
   const meetings = listMeetings(batch);
   if (meetings.length === 0 || meetings.some((meeting) => getDurationMinutes(meeting) <= 0))
     return 'Choose the days and times';
-  return joinDetails(formatSchedule(batch, weekStartsOn), formatWeeklyLoad(meetings));
+  return joinDetails(formatSchedule({ ...batch, room: '' }, weekStartsOn), formatWeeklyLoad(meetings));
 }
 
 function BatchForm({ record, defaults }) {
@@ -86,7 +86,13 @@ function BatchForm({ record, defaults }) {
       describeChange={useDescribeBatchChange()}
     >
       <FieldPair>
-        <FormField name="name" label="Name" placeholder="Physics A" autoCapitalize="words" />
+        <FormField
+          name="name"
+          label="Name"
+          placeholder="Physics A"
+          autoCapitalize="words"
+          autoFocus={!record}
+        />
         <FormField name="courseId" label="Course" component={CourseField} />
       </FieldPair>
       <ScheduleFields batch={batch} />

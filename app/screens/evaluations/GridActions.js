@@ -51,7 +51,7 @@ export function GridActions({ store, sheet, members, showsParts, onToggleParts, 
   ];
   return (
     <>
-      {canUndo && <HeaderButton icon="arrow-undo" label="Undo" onPress={store.undoEdit} />}
+      <HeaderButton icon="arrow-undo" label="Undo" disabled={!canUndo} onPress={store.undoEdit} />
       <ActionMenu variant="translucent" title={sheet.title} actions={actions} />
     </>
   );

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-nati
 import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { COLORS, TONES } from '../../constants/colors';
 import { RADIUS, SIZE, TEXT_STYLES } from '../../constants/theme';
+import { formatScore } from '../../utils/formatMarks';
 import { buildCellEdit } from './sheetEntries';
 
 const ROW_STEPS_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
@@ -29,6 +30,8 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
     event.preventDefault();
   }
 
+  const showsReading = column === 'score' && (values.parts || (values.status === 'absent' && !isActive));
+  const text = showsReading ? formatScore(values) : entry[column];
   const isInvalid =
     Boolean(values.error) &&
     !values.isIncomplete &&
@@ -38,7 +41,7 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
       ref={inputRef}
       aria-label={`${PART_LABELS[column] ?? 'Score'} for ${studentName}`}
       aria-invalid={isInvalid}
-      value={column === 'score' && values.parts ? String(values.score) : entry[column]}
+      value={text}
       placeholder={{ creative: 'CQ', mcq: 'MCQ' }[column]}
       placeholderTextColor={COLORS.textMuted}
       readOnly={isLocked}
@@ -56,7 +59,7 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
       onKeyPress={handleKeyPress}
       onSubmitEditing={focus.moveToNextCell}
       style={[
-        TEXT_STYLES.subheading,
+        text ? TEXT_STYLES.subheading : TEXT_STYLES.detail,
         styles.cell,
         { width: (column === 'score' ? SIZE.scoreCell : SIZE.addButton) * Math.min(fontScale, 1.4) },
         isLocked && styles.locked,

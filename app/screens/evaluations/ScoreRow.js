@@ -83,23 +83,25 @@ export const ScoreRow = memo(function StudentScoreRow({
             </AppText>
           )}
         </View>
-        <IconButton
-          icon={row.entry.remark ? 'chatbubble-ellipses' : 'chatbubble-outline'}
-          label={`Remark and history for ${member.name}`}
-          onPress={() => onOpenRemark(member)}
-        />
-        {columns.map((column) => (
-          // The key stops the list from recycling a focused input into another student's row.
-          <ScoreCell
-            key={`${member.id}/${column}`}
-            store={store}
-            focus={focus}
-            row={row}
-            column={column}
-            studentName={member.name}
-            isActive={activeColumn === column}
+        <View style={styles.controls}>
+          <IconButton
+            icon={row.entry.remark ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+            label={`Remark and history for ${member.name}`}
+            onPress={() => onOpenRemark(member)}
           />
-        ))}
+          {columns.map((column) => (
+            // The key stops the list from recycling a focused input into another student's row.
+            <ScoreCell
+              key={`${member.id}/${column}`}
+              store={store}
+              focus={focus}
+              row={row}
+              column={column}
+              studentName={member.name}
+              isActive={activeColumn === column}
+            />
+          ))}
+        </View>
       </View>
       {row.hasConflict && <ConflictChoice store={store} row={row} staffById={staffById} />}
     </View>
@@ -120,6 +122,13 @@ const styles = StyleSheet.create({
   },
   active: { borderColor: COLORS.primary },
   conflicting: { borderColor: COLORS.selection, backgroundColor: COLORS.warningSoft },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flex: 1, paddingLeft: SPACING.xs },
+  controls: { flexDirection: 'row', gap: SPACING.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  name: { flexGrow: 1, flexBasis: '32%', paddingLeft: SPACING.xs },
 });

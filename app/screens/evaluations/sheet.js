@@ -10,8 +10,7 @@ import {
 } from '@batchslate/functions/domain/sheets';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
-import { formatDate, isValidDate } from '../../utils/formatDates';
-import { formatParts } from '../../utils/formatMarks';
+import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';
 import { ScoreGrid } from './ScoreGrid';
@@ -40,11 +39,8 @@ function Sheet({ sheet, batch, roster, evaluations }) {
   const [view, setView] = useState('scores');
   const { store, save } = useSheetStore({ sheet, batchName: batch.name, evaluations: evaluations.documents });
   const members = useSheetMembers(store, roster, sheet.date);
-  const subtitle = joinDetails(
-    batch.name,
-    formatDate(sheet.date),
-    formatParts(sheet.split) ?? `out of ${sheet.totalMarks}`,
-  );
+  const { split, totalMarks } = sheet;
+  const maximum = split ? `out of ${split.creative} + ${split.mcq}` : `out of ${totalMarks}`;
 
   if (view === 'import')
     return <ScoreImport store={store} sheet={sheet} roster={roster} onClose={() => setView('scores')} />;
@@ -53,7 +49,7 @@ function Sheet({ sheet, batch, roster, evaluations }) {
     return (
       <SheetResults
         sheet={sheet}
-        subtitle={subtitle}
+        subtitle={joinDetails(batch.name, formatDate(sheet.date), maximum)}
         members={members}
         evaluations={evaluations}
         hasDraft={hasDraft}
@@ -65,7 +61,7 @@ function Sheet({ sheet, batch, roster, evaluations }) {
     <ScoreGrid
       store={store}
       sheet={sheet}
-      subtitle={subtitle}
+      subtitle={joinDetails(batch.name, !sheet.examSetId && formatShortDate(sheet.date), maximum)}
       members={members}
       evaluations={evaluations}
       onSave={save}

@@ -81,8 +81,9 @@ export function CountTiles() {
 
 export function ModuleTiles() {
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3;
   const modules = listModules(useCurrentStaff()).filter(({ gradient }) => gradient);
+  const leavesSingleTile = modules.length % 4 === 1;
+  const columnCount = width / fontScale >= FOUR_COLUMN_WIDTH && !leavesSingleTile ? 4 : 3;
   return (
     <View style={[styles.row, styles.grid]}>
       {modules.map((module) => (

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROLE_LABELS } from '@batchslate/functions/domain/permissions';
 import { InverseText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chip';
 import { FadeIn } from '../../components/FadeIn';
 import { Gradient } from '../../components/Gradient';
 import { DrawerButton } from '../../components/ScreenHeader';
@@ -10,6 +11,7 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { COLORS } from '../../constants/colors';
 import { LAYOUT, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { useInstitute } from '../../hooks/useLookups';
+import { useRouteAction } from '../../hooks/useRouteAction';
 import { useCurrentStaff } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/formatText';
 import { BannerStrip } from './BannerStrip';
@@ -37,12 +39,15 @@ function StaffCard() {
   );
 }
 
-function Section({ title, children }) {
+function Section({ title, action, children }) {
   return (
     <View style={LAYOUT.stack}>
-      <InverseText role="heading" variant="heading">
-        {title}
-      </InverseText>
+      <View style={LAYOUT.row}>
+        <InverseText role="heading" variant="heading" style={LAYOUT.fill}>
+          {title}
+        </InverseText>
+        {action && <Chip {...action} />}
+      </View>
       {children}
     </View>
   );
@@ -50,6 +55,7 @@ function Section({ title, children }) {
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
+  const createRouteAction = useRouteAction();
   return (
     <Gradient name="landing" {...VERTICAL} style={[LAYOUT.fill, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[LAYOUT.content, LAYOUT.page]}>
@@ -58,7 +64,7 @@ export function HomeScreen() {
         </FadeIn>
         <SyncBanner />
         <CountTiles />
-        <Section title="Today">
+        <Section title="Today" action={createRouteAction('New batch', 'add-circle', 'BatchForm')}>
           <TodayClasses />
         </Section>
         <Section title="Manage">

@@ -48,7 +48,7 @@ function PendingRequestCard({ request }) {
   return (
     <ListRow
       title={name}
-      detail={joinDetails(batch.name, request.phone, formatTimestampDate(request.createdAt, timeZone))}
+      detail={`${joinDetails(batch.name, request.phone)}\nAsked on ${formatTimestampDate(request.createdAt, timeZone)}`}
       leading={<Avatar id={request.studentId} name={name} />}
       trailing={
         reason === null && (

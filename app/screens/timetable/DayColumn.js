@@ -42,7 +42,7 @@ function MeetingBlock({ meeting, firstHour }) {
 /** `meetings` come from layOutMeetings. With `onPressSlot`, the free space of each hour is a button. */
 export function DayColumn({ day, hours, meetings, width, onPressSlot }) {
   return (
-    <View style={[styles.column, { width }]}>
+    <View style={{ width }}>
       {hours.map((hour) => {
         const startTime = convertMinutesToTime(hour * 60);
         if (!onPressSlot) return <View key={hour} style={styles.slot} />;
@@ -63,8 +63,7 @@ export function DayColumn({ day, hours, meetings, width, onPressSlot }) {
 }
 
 const styles = StyleSheet.create({
-  column: { borderLeftWidth: 1, borderColor: COLORS.border },
-  slot: { height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: COLORS.border },
+  slot: { height: HOUR_HEIGHT, borderTopWidth: 1, borderLeftWidth: 1, borderColor: COLORS.border },
   frame: { position: 'absolute', padding: 1 },
   block: { flex: 1, overflow: 'hidden', paddingTop: SPACING.xs, borderRadius: RADIUS.small },
   clashing: { borderWidth: 3, borderColor: COLORS.selection },

@@ -18,7 +18,7 @@ import { formatTime } from '../../utils/formatTimes';
 import { DayColumn, HOUR_HEIGHT } from './DayColumn';
 import { layOutMeetings } from './layOutMeetings';
 
-const LANE_WIDTH = 80;
+const LANE_WIDTH = 68;
 const MAX_LANE_COUNT = 16;
 const DEFAULT_HOUR_RANGE = [9, 18];
 

@@ -11,6 +11,8 @@ import { listCachedDocuments } from '../reads/liveQueries';
 import { releaseDeliveredSaves, retainConfirmedSave } from './confirmedSaves';
 import { listSaveChanges, SAVE_TYPES } from './saveTypes';
 
+const SERVER_ERROR_RETRY_COUNT = 2;
+
 /** Resolves to true if `save` was stored as a client write. The rules do not say why they deny one. */
 async function tryDirectWrite(save, staff) {
   const type = AUTHORED_TYPES[save.name];
@@ -26,14 +28,22 @@ async function tryDirectWrite(save, staff) {
   return isOwnAndFresh && commitAuthoredWrites(type, { writes, staff, saveId: save.saveId });
 }
 
-/** Sends `{ saveId, name, input }` once. It is safe to send the same save again. */
+/** A server error is usually lock contention, which passes. */
+async function callCommand(command, retryCount = SERVER_ERROR_RETRY_COUNT) {
+  try {
+    return await callFunction('runCommand', command);
+  } catch (error) {
+    if (error.code !== 'server-error' || retryCount === 0) throw error;
+    return callCommand(command, retryCount - 1);
+  }
+}
+
+/** Sends `{ saveId, name, input }`. It is safe to send the same save again. */
 export async function sendSave(save) {
   const { saveId, name, input, obsoleteFileKeys = [] } = save;
   const staff = getCurrentStaff();
   try {
-    const result = (await tryDirectWrite(save, staff))
-      ? {}
-      : await callFunction('runCommand', { saveId, name, input });
+    const result = (await tryDirectWrite(save, staff)) ? {} : await callCommand({ saveId, name, input });
     removeFiles(obsoleteFileKeys);
     if (SAVE_TYPES[name] && getCurrentStaff()?.id === staff.id) {
       retainConfirmedSave(save);
