@@ -33,7 +33,12 @@ function definePhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/.local'],
+    // Metro reads these packages' sources; their CommonJS builds have broken worklets.
+    moduleNameMapper: {
+      '^(react-native-draggable-flatlist|@gorhom/bottom-sheet)$': '<rootDir>/node_modules/$1/src',
+    },
     transformIgnorePatterns,
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   };
 }

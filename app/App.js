@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from './components/keyboard';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationHost } from './components/ConfirmationHost';
 import { CrashBoundary } from './components/CrashBoundary';
@@ -38,18 +37,16 @@ export function App({ firebase, mediaStore, pushGateway }) {
   }, [firebase, mediaStore, pushGateway]);
 
   return (
-    <GestureHandlerRootView style={LAYOUT.fill}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <StatusBar style="light" />
-            <CrashBoundary onError={reportError}>
-              <SessionRoot />
-            </CrashBoundary>
-            <ToastHost />
-          </QueryClientProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          <CrashBoundary onError={reportError}>
+            <SessionRoot />
+          </CrashBoundary>
+          <ToastHost />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

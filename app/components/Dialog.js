@@ -1,5 +1,5 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from './keyboard';
 import { COLORS } from '../constants/colors';
 import { LAYOUT, RADIUS, SHADOWS, SIZE, SPACING } from '../constants/theme';
 import { AppText } from './AppText';

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, MOTION, SIZE, SPACING } from '../constants/theme';
+import { LAYOUT, SIZE, SPACING } from '../constants/theme';
 import { AddButton } from './AddButton';
 import { FadeIn } from './FadeIn';
 import { Notice } from './Notice';
@@ -14,17 +13,6 @@ const NO_MATCHES = { icon: 'search-outline', message: 'Nothing matches. Try anot
 
 export function getItemId(item) {
   return item.id;
-}
-
-/** Whether a cell animates is decided when it mounts, so a recycled cell appears at once. */
-function Cell({ index, children }) {
-  const [isAnimated] = useState(index < MOTION.animatedRowCount);
-  if (!isAnimated) return <View style={LIST_STYLES.cell}>{children}</View>;
-  return (
-    <FadeIn index={Math.min(index, MOTION.animatedRowCount)} style={LIST_STYLES.cell}>
-      {children}
-    </FadeIn>
-  );
 }
 
 /**
@@ -64,7 +52,11 @@ export function RecordList({
       <FlashList
         data={unreadyQuery && unreadyQuery.status !== 'unavailable' ? [] : items}
         keyExtractor={getItemId}
-        renderItem={({ item, index }) => <Cell index={index}>{renderItem(item)}</Cell>}
+        renderItem={({ item, index }) => (
+          <FadeIn index={index} style={LIST_STYLES.cell}>
+            {renderItem(item)}
+          </FadeIn>
+        )}
         ListHeaderComponent={listHeader || null}
         ListEmptyComponent={unreadyQuery ? <QueryState query={unreadyQuery} /> : emptyState}
         ListFooterComponent={

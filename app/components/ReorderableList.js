@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LAYOUT } from '../constants/theme';
 import { useReordering } from '../hooks/useReordering';
 import { AddButton } from './AddButton';
@@ -51,7 +52,7 @@ export function ReorderableList({ documents, moveCommand, canMoveItem, renderIte
   }
 
   return (
-    <View style={LAYOUT.fill}>
+    <GestureHandlerRootView style={LAYOUT.fill}>
       <DraggableFlatList
         data={items}
         extraData={disabledReason}
@@ -63,7 +64,7 @@ export function ReorderableList({ documents, moveCommand, canMoveItem, renderIte
         contentContainerStyle={[LIST_STYLES.content, LIST_STYLES.addButtonSpace]}
       />
       {addAction && <AddButton {...addAction} />}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

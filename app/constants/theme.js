@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { COLORS } from './colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -17,7 +17,13 @@ export const SIZE = {
   drawer: 280,
   wideScreen: 900,
 };
-export const MOTION = { durationMs: 220, staggerMs: 25, animatedRowCount: 4, distance: 12 };
+export const MOTION = {
+  durationMs: 220,
+  staggerMs: 25,
+  animatedRowCount: 4,
+  distance: 12,
+  useNativeDriver: Platform.OS !== 'web',
+};
 
 export const TEXT_STYLES = StyleSheet.create({
   display: { fontSize: 32, fontWeight: '700' },

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Animated, Platform } from 'react-native';
+import { Animated } from 'react-native';
+import { MOTION } from '../constants/theme';
 
 function createPinnedColumn() {
   const scrollX = new Animated.Value(0);
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-    useNativeDriver: Platform.OS !== 'web',
+    useNativeDriver: MOTION.useNativeDriver,
   });
   return {
     scrollProps: { horizontal: true, bounces: false, scrollEventThrottle: 1, tabIndex: 0, onScroll },

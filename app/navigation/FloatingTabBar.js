@@ -1,23 +1,25 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { InverseText } from '../components/AppText';
 import { Gradient } from '../components/Gradient';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { COLORS, GRADIENTS } from '../constants/colors';
-import { LAYOUT, RADIUS, SHADOWS, SIZE, SPACING } from '../constants/theme';
+import { LAYOUT, MOTION, RADIUS, SHADOWS, SIZE, SPACING } from '../constants/theme';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { MODULES } from './modules';
 
-const SPRING = { duration: 250, dampingRatio: 0.55 };
+const SPRING = { speed: 40, bounciness: 14, useNativeDriver: MOTION.useNativeDriver };
 
 function TabButton({ module: { label, icon }, isActive, onPress }) {
-  const springStyle = useAnimatedStyle(
-    () => ({ transform: [{ scale: withSpring(isActive ? 1.1 : 1, SPRING) }] }),
-    [isActive],
-  );
+  const targetScale = !useReducedMotion() && isActive ? 1.1 : 1;
+  const [scale] = useState(() => new Animated.Value(targetScale));
+  useEffect(() => Animated.spring(scale, { ...SPRING, toValue: targetScale }).start(), [scale, targetScale]);
   return (
     <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={styles.tab}>
-      <Animated.View style={[LAYOUT.center, styles.icon, isActive && styles.activeIcon, springStyle]}>
+      <Animated.View
+        style={[LAYOUT.center, styles.icon, isActive && styles.activeIcon, { transform: [{ scale }] }]}
+      >
         <Icon name={icon} color={isActive ? COLORS.primary : COLORS.textInverse} />
       </Animated.View>
       <InverseText variant={isActive ? 'tag' : 'caption'} numberOfLines={1} adjustsFontSizeToFit>

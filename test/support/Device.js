@@ -16,7 +16,7 @@ const CONTEXT_OPTIONS = {
 export class Device {
   static async open(browser, contextOptions) {
     const context = await browser.newContext({ ...CONTEXT_OPTIONS, ...contextOptions });
-    return new Device(await context.newPage());
+    return new this(await context.newPage());
   }
 
   constructor(page) {

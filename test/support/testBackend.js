@@ -3,7 +3,7 @@ import path from 'node:path';
 import { LOCAL_DIRECTORY } from '../../dev/backend/environment.js';
 import { isPortFree } from '../../dev/backend/prerequisites.js';
 import { startBackend } from '../../dev/backend/startBackend.js';
-import { getPorts, LOOPBACK_HOST } from '../../dev/ports.js';
+import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../../dev/ports.js';
 
 // Not the ports of `npm run dev`, so both can run at once.
 export const TEST_PORTS = getPorts(process.env.BATCHSLATE_PORT ?? 8181);
@@ -20,6 +20,12 @@ export function readLatestMail(address) {
 
 export function readSignInCode(address) {
   return readLatestMail(address).text.match(/\d{6}/)[0];
+}
+
+export async function clearDatabase() {
+  const url = `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with HTTP ${response.status}.`);
 }
 
 /** Starts the backend unless `npm run test:backend` already has; returns a function that stops it. */

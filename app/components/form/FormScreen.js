@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
+import { KeyboardAwareScrollView } from '../keyboard';
 import { formatCount } from '@batchslate/functions/domain/text';
+import { LAYOUT, SIZE } from '../../constants/theme';
 import { ActionMenu } from '../ActionMenu';
 import { ButtonRow } from '../ButtonRow';
 import { LabelButton } from '../LabelButton';
 import { Notice } from '../Notice';
-import { Screen, ScrollBody } from '../Screen';
+import { Screen } from '../Screen';
 import { StatusLine } from '../StatusLine';
 import { StaleNotice } from './StaleNotice';
+
+// The focused field must clear the buttons that sit above the keyboard.
+const FOOTER_CLEARANCE = SIZE.field * 2;
 
 /** The field with the error may be scrolled out of view. */
 function ErrorCount() {
@@ -72,13 +77,18 @@ export function FormScreen({
         footer={footer}
         hidesUnsentSaves
       >
-        <ScrollBody ref={scrollRef}>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={FOOTER_CLEARANCE}
+          contentContainerStyle={LAYOUT.page}
+          keyboardShouldPersistTaps="handled"
+        >
           <RejectionNotice form={form} describeChange={describeChange} />
           {form.isRestored && (
             <StatusLine tone="info" icon="phone-portrait-outline" message="Your unsaved draft is back" />
           )}
           {children}
-        </ScrollBody>
+        </KeyboardAwareScrollView>
       </Screen>
     </FormProvider>
   );

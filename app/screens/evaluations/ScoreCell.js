@@ -31,7 +31,7 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
   }
 
   const showsReading = column === 'score' && (values.parts || (values.status === 'absent' && !isActive));
-  const text = showsReading ? formatScore(values) : entry[column];
+  const shownText = showsReading ? formatScore(values) : entry[column];
   const isInvalid =
     Boolean(values.error) &&
     !values.isIncomplete &&
@@ -41,11 +41,11 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
       ref={inputRef}
       aria-label={`${PART_LABELS[column] ?? 'Score'} for ${studentName}`}
       aria-invalid={isInvalid}
-      value={text}
+      value={shownText}
       placeholder={{ creative: 'CQ', mcq: 'MCQ' }[column]}
       placeholderTextColor={COLORS.textMuted}
       readOnly={isLocked}
-      inputMode="decimal"
+      keyboardType="decimal-pad"
       returnKeyType="next"
       submitBehavior="submit"
       blurOnSubmit={false}
@@ -59,7 +59,7 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
       onKeyPress={handleKeyPress}
       onSubmitEditing={focus.moveToNextCell}
       style={[
-        text ? TEXT_STYLES.subheading : TEXT_STYLES.detail,
+        shownText ? TEXT_STYLES.subheading : TEXT_STYLES.detail,
         styles.cell,
         { width: (column === 'score' ? SIZE.scoreCell : SIZE.addButton) * Math.min(fontScale, 1.4) },
         isLocked && styles.locked,

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '../../components/keyboard';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import markImage from '../../../assets/mark.png';
 import { InverseText } from '../../components/AppText';
