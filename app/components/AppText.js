@@ -1,9 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { TEXT_STYLES } from '../constants/theme';
+import { getColorStyle } from '../utils/colorStyles';
 
 export function AppText({ variant = 'body', color = COLORS.text, isCentered, style, ...props }) {
-  return <Text {...props} style={[TEXT_STYLES[variant], { color }, isCentered && styles.centered, style]} />;
+  return (
+    <Text
+      {...props}
+      style={[TEXT_STYLES[variant], getColorStyle('color', color), isCentered && styles.centered, style]}
+    />
+  );
 }
 
 export function MutedText(props) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, GRADIENTS } from '../constants/colors';
 import { LAYOUT, RADIUS, SIZE } from '../constants/theme';
+import { getColorStyle } from '../utils/colorStyles';
 import { getInitials } from '../utils/formatText';
 import { InverseText } from './AppText';
 import { getGradientName } from './Gradient';
@@ -12,7 +13,13 @@ export function Avatar({ id, name, icon, style }) {
   return (
     <View
       aria-hidden
-      style={[LAYOUT.center, styles.avatar, icon && styles.square, { backgroundColor }, style]}
+      style={[
+        LAYOUT.center,
+        styles.avatar,
+        icon && styles.square,
+        getColorStyle('backgroundColor', backgroundColor),
+        style,
+      ]}
     >
       {icon ? (
         <Icon name={icon} color={COLORS.textInverse} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors';
 import { LAYOUT, RADIUS, SIZE, SPACING } from '../constants/theme';
+import { getColorStyle } from '../utils/colorStyles';
 import { AppText } from './AppText';
 
 export const WAITING_BADGE = { label: 'Waiting to sync', tone: 'warning' };
@@ -8,7 +9,7 @@ export const WAITING_BADGE = { label: 'Waiting to sync', tone: 'warning' };
 export function Badge({ label, tone = 'neutral' }) {
   const { color, backgroundColor } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, getColorStyle('backgroundColor', backgroundColor)]}>
       <AppText variant="tag" color={color}>
         {label}
       </AppText>
@@ -33,7 +34,7 @@ export function BadgeRow({ badges, style }) {
 export function NumberBadge({ value, tone = 'info' }) {
   const { color, backgroundColor } = TONES[tone];
   return (
-    <View style={[LAYOUT.center, styles.number, { backgroundColor }]}>
+    <View style={[LAYOUT.center, styles.number, getColorStyle('backgroundColor', backgroundColor)]}>
       <AppText variant="label" color={color} isCentered style={styles.numberText}>
         {value}
       </AppText>

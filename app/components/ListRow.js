@@ -7,20 +7,32 @@ import { Panel } from './Panel';
 import { Touchable } from './Touchable';
 
 /** `trailing` and `children` sit outside the pressable area, so they may hold their own controls. */
-export function ListRow({ title, detail, badges, leading, trailing, onPress, onLongPress, children }) {
-  const Main = onPress ? Touchable : View;
+export function ListRow({ title, detail, badges, leading, trailing, onPress, children }) {
+  const summary = (
+    <>
+      {leading}
+      <View style={LAYOUT.fill}>
+        <AppText variant="strong">{title}</AppText>
+        {Boolean(detail) && <MutedText>{detail}</MutedText>}
+        {badges && <BadgeRow badges={badges} style={styles.badges} />}
+      </View>
+      {onPress && !trailing && <Icon name="chevron-forward" size="small" />}
+    </>
+  );
+  if (!trailing && !children)
+    return (
+      <Panel onPress={onPress} style={styles.summary}>
+        {summary}
+      </Panel>
+    );
+
+  const SummaryContainer = onPress ? Touchable : View;
   return (
     <Panel>
       <View style={styles.row}>
-        <Main {...(onPress && { onPress, onLongPress })} style={[LAYOUT.fill, styles.main]}>
-          {leading}
-          <View style={LAYOUT.fill}>
-            <AppText variant="strong">{title}</AppText>
-            {Boolean(detail) && <MutedText>{detail}</MutedText>}
-            {badges && <BadgeRow badges={badges} style={styles.badges} />}
-          </View>
-          {onPress && !trailing && <Icon name="chevron-forward" size="small" />}
-        </Main>
+        <SummaryContainer onPress={onPress} style={[LAYOUT.fill, styles.summary]}>
+          {summary}
+        </SummaryContainer>
         {trailing}
       </View>
       {children}
@@ -30,6 +42,6 @@ export function ListRow({ title, detail, badges, leading, trailing, onPress, onL
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZE.touchTarget },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZE.touchTarget },
   badges: { marginTop: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT, SIZE, SPACING } from '../constants/theme';
 import { AddButton } from './AddButton';
@@ -6,14 +6,10 @@ import { FadeIn } from './FadeIn';
 import { Notice } from './Notice';
 import { findUnreadyQuery, QueryState } from './QueryGate';
 import { StateMessage } from './StateMessage';
+import { VirtualList } from './VirtualList';
 
-// FlashList otherwise follows the first visible row, which hides new and re-sorted rows above it.
-export const FIXED_SCROLL_POSITION = { disabled: true };
+const OPENING_PERIOD_MS = 500;
 const NO_MATCHES = { icon: 'search-outline', message: 'Nothing matches. Try another search or filter.' };
-
-export function getItemId(item) {
-  return item.id;
-}
 
 /**
  * The one way to list records, with its loading, error, offline and empty states.
@@ -30,6 +26,9 @@ export function RecordList({
   addAction,
   onEndReached,
 }) {
+  // Rows fade in when the screen opens, not when a search or a filter brings them back.
+  const [openedAt] = useState(Date.now);
+  const isOpening = Date.now() - openedAt < OPENING_PERIOD_MS;
   const unreadyQuery = findUnreadyQuery(queries);
   const isIncomplete = queries.some(
     (query) => query.isPartial || (query.status === 'unavailable' && items.length > 0),
@@ -49,11 +48,11 @@ export function RecordList({
 
   return (
     <View style={LAYOUT.fill}>
-      <FlashList
+      <VirtualList
         data={unreadyQuery && unreadyQuery.status !== 'unavailable' ? [] : items}
-        keyExtractor={getItemId}
+
         renderItem={({ item, index }) => (
-          <FadeIn index={index} style={LIST_STYLES.cell}>
+          <FadeIn index={isOpening ? index : Infinity} style={LIST_STYLES.cell}>
             {renderItem(item)}
           </FadeIn>
         )}
@@ -63,8 +62,7 @@ export function RecordList({
           <View style={[LIST_STYLES.cell, addAction && LIST_STYLES.addButtonSpace]}>{footer}</View>
         }
         contentContainerStyle={LIST_STYLES.content}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+
         onEndReached={onEndReached}
         tabIndex={0}
       />

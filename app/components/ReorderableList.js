@@ -6,7 +6,8 @@ import { useReordering } from '../hooks/useReordering';
 import { AddButton } from './AddButton';
 import { IconButton } from './IconButton';
 import { findUnreadyQuery } from './QueryGate';
-import { getItemId, LIST_STYLES, RecordList } from './RecordList';
+import { LIST_STYLES, RecordList } from './RecordList';
+import { getItemId } from './VirtualList';
 
 /**
  * A RecordList that `moveCommand` reorders. `renderItem(item, { dragHandle, moveActions })` gets

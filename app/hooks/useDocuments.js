@@ -19,12 +19,11 @@ function getStatus(entry, isOnline) {
 }
 
 /**
- * Reads a query of services/reads/queries.js: from the mirror at first, then live, with the
- * outbox's saves applied. Null `params` skip the query. `status` is "loading", "ready",
- * "error", or "unavailable" when the app is offline and has never loaded the query.
+ * Reads a query of services/reads/queries.js as the server has it: from the mirror at first,
+ * then live. Null `params` skip the query. `status` is "loading", "ready", "error", or
+ * "unavailable" when the app is offline and has never loaded the query.
  */
-export function useDocuments(name, params = {}) {
-  const staff = useCurrentStaff();
+export function useStoredDocuments(name, params = {}) {
   const queryHash = hashKey([name, params]);
   const queryKey = useMemo(() => JSON.parse(queryHash), [queryHash]);
   const isSkipped = params === null;
@@ -35,22 +34,30 @@ export function useDocuments(name, params = {}) {
     if (!isSkipped) ensureLiveQuery(...queryKey);
   }, [queryKey, isSkipped]);
 
-  const saves = useOutboxStore(useShallow((state) => selectVisibleSaves(state, QUERIES[name].collection)));
-  const storedDocuments = entry?.documents ?? NO_DOCUMENTS;
-  const documents = useMemo(() => {
-    if (isSkipped || saves.length === 0) return storedDocuments;
-    return overlaySaves(storedDocuments, { saves, staff, subqueries: resolveQuery(staff, ...queryKey) });
-  }, [storedDocuments, saves, staff, queryKey, isSkipped]);
-
-  const status = useConnectionStore((state) => getStatus(entry, selectIsOnline(state)));
   return {
-    documents,
-    storedDocuments,
-    status,
+    queryKey,
+    documents: entry?.documents ?? NO_DOCUMENTS,
+    status: useConnectionStore((state) => getStatus(entry, selectIsOnline(state))),
+    isRestoring: !entry,
     isLive: Boolean(entry?.isLive),
     isPartial: Boolean(entry?.isPartial),
     retry: () => ensureLiveQuery(...queryKey),
   };
+}
+
+/** The usual way to read: useStoredDocuments with the outbox's saves applied. */
+export function useDocuments(name, params = {}) {
+  const staff = useCurrentStaff();
+  const query = useStoredDocuments(name, params);
+  const { queryKey, documents: storedDocuments } = query;
+  const saves = useOutboxStore(
+    useShallow((state) => (params ? selectVisibleSaves(state, QUERIES[name].collection) : [])),
+  );
+  const documents = useMemo(() => {
+    if (saves.length === 0) return storedDocuments;
+    return overlaySaves(storedDocuments, { saves, staff, subqueries: resolveQuery(staff, ...queryKey) });
+  }, [storedDocuments, saves, staff, queryKey]);
+  return { ...query, documents };
 }
 
 /** Picks the document `id` from a query. `status` is "missing" once it is known not to exist. */

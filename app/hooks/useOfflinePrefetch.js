@@ -1,16 +1,16 @@
 import { useEffect, useRef } from 'react';
 import { prefetchExamSets } from '../services/reads/prefetchExamSets';
-import { useDocuments } from './useDocuments';
+import { useStoredDocuments } from './useDocuments';
 import { useIsOnline } from './useSession';
 
 /** Keeps the data that scheduling and marking need in the mirror, whichever screens are opened. */
 export function useOfflinePrefetch(isEnabled) {
   const params = isEnabled ? {} : null;
-  useDocuments('staff', params);
-  useDocuments('courses', params);
-  useDocuments('rosters', params);
-  useDocuments('pendingRequests', params);
-  const { storedDocuments: batches, isLive } = useDocuments('batches', params);
+  useStoredDocuments('staff', params);
+  useStoredDocuments('courses', params);
+  useStoredDocuments('rosters', params);
+  useStoredDocuments('pendingRequests', params);
+  const { documents: batches, isLive } = useStoredDocuments('batches', params);
   const isOnline = useIsOnline();
   const usageRef = useRef({ readCount: 0 });
 

@@ -13,17 +13,21 @@ import { FloatingTabBar } from './FloatingTabBar';
 import { Prefetcher } from './Prefetcher';
 import { LINKING, STACK_ROUTES, TAB_ROUTES } from './routes';
 import { RouteScreen } from './RouteScreen';
+import { ScreenLayout } from './ScreenLayout';
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const NAVIGATOR_PROPS = {
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
+};
 const DOCUMENT_TITLE = { enabled: false };
 
 function TabNavigator() {
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <FloatingTabBar {...props} />}>
+    <Tabs.Navigator {...NAVIGATOR_PROPS} tabBar={(props) => <FloatingTabBar {...props} />}>
       {Object.keys(TAB_ROUTES).map((name) => (
         <Tabs.Screen key={name} name={name} component={name === 'Home' ? HomeScreen : RouteScreen} />
       ))}
@@ -33,7 +37,7 @@ function TabNavigator() {
 
 function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.keys(STACK_ROUTES).map((name) => (
         <Stack.Screen key={name} name={name} component={RouteScreen} />

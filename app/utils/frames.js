@@ -1,4 +1,10 @@
+// No frame is drawn while the app is in the background.
+const MAX_WAIT_MS = 500;
+
 /** Resolves after pending UI updates have been drawn. */
 export function waitForNextFrame() {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  return new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, MAX_WAIT_MS);
+  });
 }

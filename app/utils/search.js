@@ -1,14 +1,21 @@
 import { normalizeText } from '@batchslate/functions/domain/text';
 
-/** Returns a function that finds the `items` whose text contains every word of a query. */
-export function createSearch(items, getSearchText) {
+/** `findMatches` returns the `items` whose text contains every word of a query. */
+export function createSearchIndex(items, getSearchText) {
   let searchKeys = null;
-  return (queryText) => {
+
+  function buildKeys() {
+    searchKeys ??= items.map((item) => normalizeText(getSearchText(item)));
+  }
+
+  function findMatches(queryText) {
     const words = normalizeText(queryText).split(' ').filter(Boolean);
     if (words.length === 0) return items;
-    searchKeys ??= items.map((item) => normalizeText(getSearchText(item)));
+    buildKeys();
     return items.filter((_, index) => words.every((word) => searchKeys[index].includes(word)));
-  };
+  }
+
+  return { buildKeys, findMatches };
 }
 
 export function getBatchSearchText({ name, code }) {

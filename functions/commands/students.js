@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { removeDuplicates } from '../domain/collections.js';
 import { getZonedDateTime } from '../domain/dates.js';
 import { DomainError } from '../domain/errors.js';
 import { canAccessStudent } from '../domain/permissions.js';
@@ -70,11 +69,11 @@ async function removeStudentFromBatch(context, { batchId, studentId }) {
   });
 }
 
-async function importStudents(context, { batchId, rows }) {
+/** `knownStudentIds` are the matches that the preview showed; the plan checks each one again. */
+async function importStudents(context, { batchId, rows, knownStudentIds }) {
   const { batch, roster, timeZone } = await loadBatchWithRoster(context, batchId);
   if (batch.status === 'archived') throw new DomainError('conflict', findSeatBlocker(batch));
-  const phones = removeDuplicates(rows.map(({ phone }) => phone).filter(Boolean));
-  const knownStudents = await context.listMatchingAny('students', ['phone', 'in', phones]);
+  const knownStudents = await context.getDocuments('students', knownStudentIds);
 
   const plannedRows = planRosterImport({
     rows,

@@ -39,11 +39,8 @@ export function findRequestBlocker({ request, batch, course, timeZone, now }) {
 }
 
 /** A `student` may be the sender of `request` when the name matches, and so does a phone or the batch. */
-export function matchesRequester(student, request) {
+export function matchesRequester(student, request, isOnRequestedRoster) {
   const sharesPhone =
     Boolean(request.phone) && [student.phone, student.guardianPhone].includes(request.phone);
-  return (
-    (sharesPhone || student.batchIds.includes(request.batchId)) &&
-    normalizeText(student.name) === normalizeText(request.name)
-  );
+  return (sharesPhone || isOnRequestedRoster) && normalizeText(student.name) === normalizeText(request.name);
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { toggleItem } from '@batchslate/functions/domain/collections';
 import { listMeetings } from '@batchslate/functions/domain/schedule';
 import { DayChips } from '../../components/DayChips';
@@ -18,8 +18,8 @@ const RESET_CONFIRMATION = {
   confirmLabel: 'Clear them',
 };
 
-/** `batch` holds the form's current values. */
-export function ScheduleFields({ batch }) {
+export function ScheduleFields({ batchId }) {
+  const batch = { id: batchId, ...useWatch() };
   const { errors } = useFormState();
   const setValues = useSetFormValues();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -47,7 +47,9 @@ function buildDefaults({ courses, slot, source }) {
     : defaults;
 }
 
-function summarizeWeek(batch, weekStartsOn) {
+function WeekSummary() {
+  const batch = useWatch();
+  const { weekStartsOn } = useInstitute();
   const meetings = listMeetings(batch);
   if (meetings.length === 0 || meetings.some((meeting) => getDurationMinutes(meeting) <= 0))
     return 'Choose the days and times';
@@ -75,13 +77,12 @@ function BatchForm({ record, defaults }) {
     wrapSave: (fields, save, id) => saveConfirmingClashes(findClashes({ id, ...fields }, batches), save),
     onSaved: openDetail,
   });
-  const batch = { id: form.origin.id, ...useWatch({ control: form.methods.control }) };
 
   return (
     <FormScreen
       form={form}
       title={record ? 'Edit batch' : 'New batch'}
-      subtitle={summarizeWeek(batch, weekStartsOn)}
+      subtitle={<WeekSummary />}
       submitLabel="Save batch"
       describeChange={useDescribeBatchChange()}
     >
@@ -95,7 +96,7 @@ function BatchForm({ record, defaults }) {
         />
         <FormField name="courseId" label="Course" component={CourseField} />
       </FieldPair>
-      <ScheduleFields batch={batch} />
+      <ScheduleFields batchId={form.origin.id} />
       <FieldPair>
         <FormField name="room" label="Room (optional)" icon="location-outline" />
         <FormField

@@ -7,11 +7,13 @@ import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/form/TextField';
 import { LAYOUT } from '../../constants/theme';
+import { useStoredDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById, useInstitute } from '../../hooks/useLookups';
 import { formatResult } from '../../utils/formatMarks';
 import { formatStaffName, joinDetails } from '../../utils/formatText';
 import { formatTimestamp } from '../../utils/formatTimes';
 import { useRecentRemarks } from './useRecentRemarks';
+import { getSheetQuery } from './sheetKeys';
 
 function RowHistory({ evaluation }) {
   const staffById = useDocumentsById('staff');
@@ -27,8 +29,8 @@ function RowHistory({ evaluation }) {
   ));
 }
 
-/** `storedEvaluations` are the sheet's rows as the server has them, without queued saves. */
-export function RemarkDialog({ store, member, storedEvaluations, onClose }) {
+export function RemarkDialog({ store, sheet, member, onClose }) {
+  const storedEvaluations = useStoredDocuments(...getSheetQuery(sheet)).documents;
   const { entry, isLocked } = useStore(store, (state) => store.selectRow(state, member.id));
   const [recentRemarks, addRecentRemark] = useRecentRemarks(storedEvaluations.map(({ remark }) => remark));
   const changeRemark = (remark) => store.editRows([[member.id, { remark }]], `${member.id}/remark`);

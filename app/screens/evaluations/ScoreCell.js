@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { COLORS, TONES } from '../../constants/colors';
 import { RADIUS, SIZE, TEXT_STYLES } from '../../constants/theme';
@@ -9,8 +11,28 @@ import { buildCellEdit } from './sheetEntries';
 const ROW_STEPS_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
 const COLUMNS_BY_KEY = { ArrowLeft: 'creative', ArrowRight: 'mcq' };
 
-export function ScoreCell({ store, focus, row, column, studentName, isActive }) {
-  const { studentId, entry, values, isLocked } = row;
+function describeCell({ studentId, entry, values, isLocked }, column, activeCell) {
+  const isActive = activeCell?.studentId === studentId && activeCell.column === column;
+  const isAbsent = values.status === 'absent';
+  const showsReading = column === 'score' && (values.parts || (isAbsent && !isActive));
+  const isInvalid =
+    Boolean(values.error) &&
+    !values.isIncomplete &&
+    (column === 'score' || (values.column ?? column) === column);
+  return {
+    shownText: showsReading ? formatScore(values) : entry[column],
+    isActive,
+    isAbsent,
+    isInvalid,
+    isLocked,
+  };
+}
+
+export function ScoreCell({ store, focus, studentId, column, studentName }) {
+  const { shownText, isActive, isAbsent, isInvalid, isLocked } = useStore(
+    store,
+    useShallow((state) => describeCell(store.selectRow(state, studentId), column, state.activeCell)),
+  );
   const inputRef = useRef(null);
   const { fontScale } = useWindowDimensions();
   useEffect(() => focus.registerInput({ studentId, column }, inputRef.current), [focus, studentId, column]);
@@ -30,12 +52,6 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
     event.preventDefault();
   }
 
-  const showsReading = column === 'score' && (values.parts || (values.status === 'absent' && !isActive));
-  const shownText = showsReading ? formatScore(values) : entry[column];
-  const isInvalid =
-    Boolean(values.error) &&
-    !values.isIncomplete &&
-    (column === 'score' || (values.column ?? column) === column);
   return (
     <TextInput
       ref={inputRef}
@@ -64,7 +80,7 @@ export function ScoreCell({ store, focus, row, column, studentName, isActive }) 
         { width: (column === 'score' ? SIZE.scoreCell : SIZE.addButton) * Math.min(fontScale, 1.4) },
         isLocked && styles.locked,
         isActive && styles.active,
-        values.status === 'absent' && [TEXT_STYLES.label, TONES.warning],
+        isAbsent && [TEXT_STYLES.label, TONES.warning],
         isInvalid && styles.invalid,
       ]}
     />

@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Meter } from '../../components/Meter';
-import { FIXED_SCROLL_POSITION, getItemId } from '../../components/RecordList';
+import { VirtualList } from '../../components/VirtualList';
 import { Screen } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { StatusLine } from '../../components/StatusLine';
 import { LAYOUT } from '../../constants/theme';
+import { useStoredDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
 import { GridActions } from './GridActions';
 import { GridControls } from './GridControls';
@@ -16,19 +16,24 @@ import { RemarkDialog } from './RemarkDialog';
 import { ScoreRow } from './ScoreRow';
 import { SheetTabs } from './SheetTabs';
 import { useCellFocus } from './useCellFocus';
+import { getSheetQuery } from './sheetKeys';
 import { useVisibleMembers } from './useVisibleMembers';
 
+// Keeps the rows before and after the active one mounted, so that Next can focus them at once.
+const DRAW_DISTANCE = 250;
 const TOTAL_COLUMNS = ['score'];
 const PART_COLUMNS = ['creative', 'mcq'];
 
-function EntryProgress({ store, members, isLoading }) {
+function EntryProgress({ store, sheet, members }) {
+  const isLoading = useStoredDocuments(...getSheetQuery(sheet)).status === 'loading';
   const enteredCount = useStore(store, (state) => store.selectEnteredCount(state, members));
   const label = isLoading ? 'Loading saved scores…' : `${enteredCount} of ${members.length} entered`;
   return <Meter isInverse value={enteredCount} total={members.length} label={label} />;
 }
 
 /** The grid works without the saved scores; a row that turns out to exist becomes a conflict. */
-function LoadProblem({ evaluations: { status, retry } }) {
+function LoadProblem({ sheet }) {
+  const { status, retry } = useStoredDocuments(...getSheetQuery(sheet));
   if (status === 'error')
     return (
       <StatusLine
@@ -49,7 +54,14 @@ function LoadProblem({ evaluations: { status, retry } }) {
   );
 }
 
-export function ScoreGrid({ store, sheet, subtitle, members, evaluations, onSave, onChangeView }) {
+export const ScoreGrid = memo(function SheetScoreGrid({
+  store,
+  sheet,
+  subtitle,
+  members,
+  onSave,
+  onChangeView,
+}) {
   const staffById = useDocumentsById('staff');
   const [prefersParts, setPrefersParts] = useState(true);
   const [remarkMember, setRemarkMember] = useState(null);
@@ -84,26 +96,25 @@ export function ScoreGrid({ store, sheet, subtitle, members, evaluations, onSave
           onImport={() => onChangeView('import')}
         />
       }
-      headerContent={
-        <EntryProgress store={store} members={members} isLoading={evaluations.status === 'loading'} />
-      }
+      headerContent={<EntryProgress store={store} members={members} sheet={sheet} />}
       footer={
         members.length > 0 && (
           <GridFooter store={store} focus={focus} firstColumn={columns[0]} onSave={saveOrShowProblem} />
         )
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE}
         data={visibleMembers}
-        keyExtractor={getItemId}
+
         keyboardShouldPersistTaps="always"
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+
         ListHeaderComponent={
           <View style={LAYOUT.page}>
             <SheetTabs value="scores" onChange={onChangeView} />
             <GridControls {...controlProps} />
-            <LoadProblem evaluations={evaluations} />
+            <LoadProblem sheet={sheet} />
           </View>
         }
         ListEmptyComponent={
@@ -127,10 +138,10 @@ export function ScoreGrid({ store, sheet, subtitle, members, evaluations, onSave
         <RemarkDialog
           store={store}
           member={remarkMember}
-          storedEvaluations={evaluations.storedDocuments}
+          sheet={sheet}
           onClose={() => setRemarkMember(null)}
         />
       )}
     </Screen>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText, MutedText } from '../../components/AppText';
 import { NumberBadge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
@@ -16,7 +17,10 @@ function getEditorId(evaluation) {
   return evaluation.correctedBy ?? evaluation.evaluatedBy;
 }
 
-function ConflictChoice({ store, row: { studentId, entry, evaluation, values, isLocked }, staffById }) {
+function ConflictChoice({ store, studentId, staffById }) {
+  const { entry, evaluation, values, isLocked } = useStore(store, (state) =>
+    store.selectRow(state, studentId),
+  );
   const ownText = values.error ? joinDetails(entry.score, entry.creative, entry.mcq) : formatResult(values);
   const resolveConflict = (shouldKeepMine) => store.resolveConflicts([studentId], { shouldKeepMine });
   return (
@@ -47,7 +51,7 @@ function describeRow({ evaluation, values, isChanged }, { member, hasParts, staf
   );
 }
 
-/** Subscribes to its own row, so that typing renders no other. */
+/** Subscribes only to what it shows, so that a keystroke or a save renders no row. */
 export const ScoreRow = memo(function StudentScoreRow({
   store,
   focus,
@@ -56,19 +60,27 @@ export const ScoreRow = memo(function StudentScoreRow({
   staffById,
   onOpenRemark,
 }) {
-  const row = useStore(store, (state) => store.selectRow(state, member.id));
-  const activeColumn = useStore(
+  function selectAppearance(state) {
+    const row = store.selectRow(state, member.id);
+    const { error, isIncomplete } = row.values;
+    const isActiveRow = state.activeCell?.studentId === member.id;
+    return {
+      detail:
+        error ??
+        describeRow(row, { member, hasParts: columns.length > 1, staffById, staffId: state.staff.id }),
+      isActive: isActiveRow,
+      isInvalid: Boolean(error) && !(isIncomplete && isActiveRow),
+      hasRemark: row.entry.remark !== '',
+      hasConflict: row.hasConflict,
+    };
+  }
+  const { detail, isActive, isInvalid, hasRemark, hasConflict } = useStore(
     store,
-    ({ activeCell }) => activeCell?.studentId === member.id && activeCell.column,
+    useShallow(selectAppearance),
   );
-  const { error, isIncomplete } = row.values;
-  const isInvalid = Boolean(error) && !(isIncomplete && activeColumn);
-  const detail =
-    error ??
-    describeRow(row, { member, hasParts: columns.length > 1, staffById, staffId: store.getState().staff.id });
 
   return (
-    <View style={[styles.row, activeColumn && styles.active, row.hasConflict && styles.conflicting]}>
+    <View style={[styles.row, isActive && styles.active, hasConflict && styles.conflicting]}>
       <View style={styles.line}>
         <NumberBadge value={member.roll} />
         <View style={styles.name}>
@@ -85,7 +97,7 @@ export const ScoreRow = memo(function StudentScoreRow({
         </View>
         <View style={styles.controls}>
           <IconButton
-            icon={row.entry.remark ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+            icon={hasRemark ? 'chatbubble-ellipses' : 'chatbubble-outline'}
             label={`Remark and history for ${member.name}`}
             onPress={() => onOpenRemark(member)}
           />
@@ -95,15 +107,14 @@ export const ScoreRow = memo(function StudentScoreRow({
               key={`${member.id}/${column}`}
               store={store}
               focus={focus}
-              row={row}
+              studentId={member.id}
               column={column}
               studentName={member.name}
-              isActive={activeColumn === column}
             />
           ))}
         </View>
       </View>
-      {row.hasConflict && <ConflictChoice store={store} row={row} staffById={staffById} />}
+      {hasConflict && <ConflictChoice store={store} studentId={member.id} staffById={staffById} />}
     </View>
   );
 });

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useDocuments } from '../../hooks/useDocuments';
+import { useStoredDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useSearch } from '../../hooks/useSearch';
@@ -17,11 +17,11 @@ import { getBatchSearchText } from '../../utils/search';
 export function EvaluationBatchesScreen() {
   const navigation = useNavigation();
   const createRouteAction = useRouteAction();
-  const batches = useDocuments('batches');
+  const batches = useStoredDocuments('batches');
   const coursesById = useDocumentsById('courses');
   const sortedBatches = useMemo(
-    () => sortByText(sortByText(batches.storedDocuments, 'name'), 'status'),
-    [batches.storedDocuments],
+    () => sortByText(sortByText(batches.documents, 'name'), 'status'),
+    [batches.documents],
   );
   const search = useSearch(sortedBatches, getBatchSearchText);
   return (

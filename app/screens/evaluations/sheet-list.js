@@ -17,7 +17,7 @@ import { useRouteAction } from '../../hooks/useRouteAction';
 import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { formatDate } from '../../utils/formatDates';
-import { getSheetDraftKey, openSheet } from './sheetRoutes';
+import { getSheetDraftKey, openSheet } from './sheetKeys';
 import { useSheetList, useSheetSummary } from './useSheetList';
 import { listSheetSaves } from './useSheetStore';
 

@@ -1,13 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { listMembers } from '@batchslate/functions/domain/rosters';
-import {
-  buildExamSheet,
-  buildGeneralSheet,
-  getSheetId,
-  listExpectedMembers,
-} from '@batchslate/functions/domain/sheets';
+import { buildExamSheet, buildGeneralSheet, listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
 import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
@@ -15,24 +9,30 @@ import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';
 import { ScoreGrid } from './ScoreGrid';
 import { ScoreImport } from './ScoreImport';
+import { getSheetQuery } from './sheetKeys';
 import { useSheetStore } from './useSheetStore';
 
 /** A past member is listed only if they were in the batch on the sheet's date, or have a row on it. */
 function useSheetMembers(store, roster, date) {
-  const members = useMemo(() => {
-    const allMembers = listMembers(roster.members);
-    const expectedMembers = new Set(listExpectedMembers(allMembers, date));
-    return allMembers.map((member) => ({ ...member, isExpected: expectedMembers.has(member) }));
+  const { members, pastMembers } = useMemo(() => {
+    const listed = listMembers(roster.members);
+    const expectedMembers = new Set(listExpectedMembers(listed, date));
+    const flagged = listed.map((member) => ({ ...member, isExpected: expectedMembers.has(member) }));
+    return {
+      members: flagged,
+      pastMembers: flagged.filter(({ leftOn, isExpected }) => leftOn && !isExpected),
+    };
   }, [roster, date]);
-  return useStore(
-    store,
-    useShallow(({ entries, evaluationsByStudentId }) =>
-      members.filter(
-        ({ id, leftOn, isExpected }) =>
-          !leftOn || isExpected || entries[id] || evaluationsByStudentId.has(id),
-      ),
-    ),
+  const hiddenIds = useStore(store, ({ entries, evaluationsByStudentId }) =>
+    pastMembers
+      .map(({ id }) => id)
+      .filter((id) => !entries[id] && !evaluationsByStudentId.has(id))
+      .join(),
   );
+  return useMemo(() => {
+    const hiddenIdSet = new Set(hiddenIds.split(','));
+    return members.filter(({ id }) => !hiddenIdSet.has(id));
+  }, [members, hiddenIds]);
 }
 
 function Sheet({ sheet, batch, roster, evaluations }) {
@@ -74,15 +74,15 @@ export function SheetScreen({ batchId, examSetId, date }) {
   const batch = useDocument('batches', {}, batchId);
   const roster = useDocument('roster', { batchId }, batchId);
   const examSet = useDocument('batchExamSets', { batchId }, examSetId);
-  const evaluations = useDocuments('sheetEvaluations', {
-    batchId,
-    sheetId: getSheetId({ batchId, examSetId, date }),
-  });
+  const evaluations = useDocuments(...getSheetQuery({ batchId, examSetId, date }));
   const sheet = useMemo(
     () => (examSet.document ? buildExamSheet(examSet.document) : buildGeneralSheet({ batchId, date })),
     [examSet.document, batchId, date],
   );
-  const link = { status: examSetId || isValidDate(date) ? 'ready' : 'missing' };
+  const link = {
+    status: examSetId || isValidDate(date) ? 'ready' : 'missing',
+    isRestoring: evaluations.isRestoring,
+  };
   return (
     <ScreenGate title="Scores" queries={[link, batch, roster, examSet]}>
       <Sheet sheet={sheet} batch={batch.document} roster={roster.document} evaluations={evaluations} />

@@ -45,10 +45,10 @@ function parseEntry(entry, { split, totalMarks }) {
   };
 }
 
-function computeRowState({ entry, evaluation, sheet, staff }) {
+function computeRowState({ entry, evaluation, sheet, staff }, parsedValues) {
   const isLocked = !canEditAuthoredDocument(AUTHORED_TYPES.saveEvaluations, evaluation, staff);
   const savedValues = pickFields(evaluation ?? BLANK_VALUES, Object.keys(BLANK_VALUES));
-  const values = entry ? parseEntry(entry, sheet) : savedValues;
+  const values = entry ? (parsedValues ?? parseEntry(entry, sheet)) : savedValues;
   // Clearing a row whose saved version is not loaded is a change too.
   const isChanged = !dequal(values, savedValues) || Boolean(entry?.base && !evaluation);
   const hasConflict =
@@ -66,16 +66,10 @@ export function createRowSelector() {
     const entry = entries[studentId];
     const evaluation = evaluationsByStudentId.get(studentId);
     const cached = cache.get(studentId);
-    if (
-      cached &&
-      cached.entry === entry &&
-      cached.evaluation === evaluation &&
-      cached.sheet === sheet &&
-      cached.staff === staff
-    )
-      return cached.row;
+    const isSameText = Boolean(cached) && cached.entry === entry && cached.sheet === sheet;
+    if (isSameText && cached.evaluation === evaluation && cached.staff === staff) return cached.row;
     const inputs = { entry, evaluation, sheet, staff };
-    const row = { studentId, ...computeRowState(inputs) };
+    const row = { studentId, ...computeRowState(inputs, isSameText ? cached.row.values : null) };
     cache.set(studentId, { ...inputs, row });
     return row;
   };

@@ -30,6 +30,7 @@ export function createSheetStore(context, initialEntries = {}) {
 
   function selectEnteredCount(state, members) {
     return members.filter(({ id }) => {
+      if (!state.entries[id]) return isEntered(state.evaluationsByStudentId.get(id));
       const { values } = selectRow(state, id);
       return !values.error && isEntered(values);
     }).length;

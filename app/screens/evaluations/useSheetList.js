@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { removeDuplicates } from '@batchslate/functions/domain/collections';
 import { buildExamSheet, buildGeneralSheet, sortSheetsByDate } from '@batchslate/functions/domain/sheets';
-import { useDocuments } from '../../hooks/useDocuments';
+import { useDocuments, useStoredDocuments } from '../../hooks/useDocuments';
 import { useIsOnline } from '../../hooks/useSession';
 import { loadSheetSummary } from '../../services/reads/sheetSummaries';
 import { useDraftStore } from '../../stores/draftStore';
@@ -33,8 +33,8 @@ function listGeneralDates(unsentItems, batchId) {
 /** Returns a batch's `sheets`, newest first, including general ones that exist only on this phone. */
 export function useSheetList(batchId) {
   const examSets = useDocuments('batchExamSets', { batchId });
-  const latest = useDocuments('latestEvaluations', { batchId, limit: 1 });
-  const version = useIsOnline() && latest.isLive ? (latest.storedDocuments[0]?.saveId ?? 'empty') : null;
+  const latest = useStoredDocuments('latestEvaluations', { batchId, limit: 1 });
+  const version = useIsOnline() && latest.isLive ? (latest.documents[0]?.saveId ?? 'empty') : null;
 
   const [dateCount, setDateCount] = useState(GENERAL_PAGE_SIZE);
   const storedDates = useSheetSummary('generalSheetDates', { batchId, dateCount }, version) ?? [];

@@ -8,7 +8,7 @@ import { listSendableSaves } from '../../services/saves/saveDependencies';
 import { getDraft, removeDraft, storeDraft } from '../../services/storage/drafts';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { restoreEntries } from './sheetEntries';
-import { getSheetDraftKey, getSheetRoute } from './sheetRoutes';
+import { getSheetDraftKey, getSheetRoute } from './sheetKeys';
 import { createSheetStore } from './sheetStore';
 
 export function listSheetSaves(saves, sheetId) {
@@ -21,6 +21,24 @@ function selectRejectedSaves({ saves }, sheetId) {
   if (!sheetSaves.some((save) => save.rejection)) return [];
   const sendableSaves = listSendableSaves(saves);
   return sheetSaves.filter((save) => !sendableSaves.includes(save));
+}
+
+async function saveChangedRows(store, label) {
+  const state = store.getState();
+  const { sheet } = state;
+  const rows = store
+    .selectChangedRows(state)
+    .map(({ studentId, entry, values }) => ({ studentId, base: entry.base, ...values }));
+  const { batchId, examSetId, date } = sheet;
+  const saveId =
+    rows.length > 0 &&
+    (await enqueueSave({
+      name: 'saveEvaluations',
+      input: { batchId, examSetId, date, rows },
+      label,
+      route: getSheetRoute(sheet),
+    }));
+  store.clearSubmitted(state.entries, { saveId, savedStudentIds: rows.map(({ studentId }) => studentId) });
 }
 
 /** Connects a sheet's editing state to its stored draft and to the outbox. */
@@ -37,7 +55,7 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
     [sheet, staff, evaluations],
   );
   const [store] = useState(() => createSheetStore(context, getDraft(draftKey)?.data.entries));
-  const action = useAction((saveError) => store.setState({ saveError }));
+  const { run } = useAction(useCallback((saveError) => store.setState({ saveError }), [store]));
   useLayoutEffect(() => store.setState(context), [store, context]);
 
   const keepDraft = useCallback(
@@ -73,22 +91,5 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
     keepDraft(entries).then((isKept) => isKept && discardSaves(rejectedSaves));
   }, [store, rejectedSaves, keepDraft]);
 
-  async function saveChangedRows() {
-    const state = store.getState();
-    const rows = store
-      .selectChangedRows(state)
-      .map(({ studentId, entry, values }) => ({ studentId, base: entry.base, ...values }));
-    const { batchId, examSetId, date } = sheet;
-    const saveId =
-      rows.length > 0 &&
-      (await enqueueSave({
-        name: 'saveEvaluations',
-        input: { batchId, examSetId, date, rows },
-        label,
-        route: getSheetRoute(sheet),
-      }));
-    store.clearSubmitted(state.entries, { saveId, savedStudentIds: rows.map(({ studentId }) => studentId) });
-  }
-
-  return { store, save: () => action.run(saveChangedRows) };
+  return { store, save: useCallback(() => run(() => saveChangedRows(store, label)), [run, store, label]) };
 }

@@ -16,7 +16,7 @@ import { useRouteAction } from '../../hooks/useRouteAction';
 import { formatDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { CurriculumBrowser } from '../curriculum/CurriculumBrowser';
-import { openSheet } from '../evaluations/sheetRoutes';
+import { openSheet } from '../evaluations/sheetKeys';
 
 const VIEW_LABELS = { questions: 'Questions', sets: 'Exam sets' };
 

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, MutedText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
-import { FIXED_SCROLL_POSITION, getItemId } from '../../components/RecordList';
+import { VirtualList } from '../../components/VirtualList';
 import { Touchable } from '../../components/Touchable';
 import { COLORS } from '../../constants/colors';
 import { LAYOUT, SIZE, SPACING } from '../../constants/theme';
@@ -11,7 +10,7 @@ import { usePinnedColumn } from '../../hooks/usePinnedColumn';
 import { formatShortDate } from '../../utils/formatDates';
 import { formatPercentage, formatScore } from '../../utils/formatMarks';
 import { joinDetails } from '../../utils/formatText';
-import { openSheet } from '../evaluations/sheetRoutes';
+import { openSheet } from '../evaluations/sheetKeys';
 
 const NAME_WIDTH = SIZE.scoreCell * 2 + SPACING.sm;
 
@@ -75,11 +74,11 @@ export function ResultsMatrix({ sheets, students }) {
               </Touchable>
             ))}
           </View>
-          <FlashList
+          <VirtualList
             data={students}
-            keyExtractor={getItemId}
+
             renderItem={renderStudent}
-            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+
             nestedScrollEnabled
           />
         </View>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 
-export function StudentRow({ student: { id, name }, detail, trailing }) {
+export const StudentRow = memo(function StudentListRow({ student: { id, name }, detail, trailing }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -13,4 +14,4 @@ export function StudentRow({ student: { id, name }, detail, trailing }) {
       onPress={() => navigation.navigate('StudentDetail', { studentId: id })}
     />
   );
-}
+});

@@ -26,10 +26,11 @@ function describeRow({ reason, roll, phone, student }, batchesById) {
 
 function RosterImport({ batch, rosters }) {
   const batchesById = useDocumentsById('batches');
-  const offlineReason = useOfflineReason();
+  // Saved rosters may lack someone who is already a student.
+  const waitReason = useOfflineReason() ?? (rosters.isLive ? null : 'Checking who is already a student');
   const { importer, plannedRows, problems, enrollCount, progress, startImport } = useRosterImport(
     batch,
-    rosters,
+    rosters.documents,
   );
   const footer = progress ? (
     <ProgressLine
@@ -39,7 +40,7 @@ function RosterImport({ batch, rosters }) {
   ) : (
     <LabelButton
       label={`Add ${formatCount(enrollCount, 'student')}`}
-      disabledReason={offlineReason ?? (enrollCount === 0 && 'Nobody new to add yet')}
+      disabledReason={waitReason ?? (enrollCount === 0 && 'Nobody new to add yet')}
       onPress={startImport}
     />
   );
@@ -70,7 +71,7 @@ export function RosterImportScreen({ batchId }) {
   const rosters = useDocuments('rosters');
   return (
     <ScreenGate title="Import students" queries={[batch, rosters]}>
-      <RosterImport batch={batch.document} rosters={rosters.documents} />
+      <RosterImport batch={batch.document} rosters={rosters} />
     </ScreenGate>
   );
 }

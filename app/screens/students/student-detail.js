@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { summarizeStudent } from '@batchslate/functions/domain/results';
 import { Avatar } from '../../components/Avatar';
@@ -20,12 +21,12 @@ import { useReportSharing } from '../../hooks/useReportSharing';
 import { formatDate } from '../../utils/formatDates';
 import { formatParts, formatRank, formatScoreOutOf } from '../../utils/formatMarks';
 import { joinDetails } from '../../utils/formatText';
-import { openSheet } from '../evaluations/sheetRoutes';
+import { openSheet } from '../evaluations/sheetKeys';
 import { MarkText } from '../results/MarkText';
 import { buildReportCard, listStudentStats } from '../results/resultReports';
 import { TrendChart } from '../results/TrendChart';
 import { StudentActions } from './StudentActions';
-import { describeEnrollments, getStudentDirectory } from './studentDirectory';
+import { describeEnrollments, listStudents } from './studentDirectory';
 import { useStudentResults } from './useStudentResults';
 
 function ContactRow({ student: { id, name, phone, guardianPhone } }) {
@@ -136,10 +137,9 @@ function StudentDetail({ student }) {
 
 export function StudentDetailScreen({ studentId }) {
   const rosters = useDocuments('rosters');
-  const [student] = getStudentDirectory(
-    rosters.documents
-      .filter(({ members }) => members[studentId])
-      .map(({ id, members }) => ({ id, members: { [studentId]: members[studentId] } })),
+  const [student] = useMemo(
+    () => listStudents(rosters.documents, (id) => id === studentId),
+    [rosters.documents, studentId],
   );
   const lookup = { status: rosters.isLive ? 'missing' : 'unavailable' };
   return (

@@ -3,8 +3,9 @@ import { rosterRowSchema, studentFieldsSchema } from '@batchslate/functions/doma
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ScreenGate } from '../../components/ScreenGate';
-import { useDocument } from '../../hooks/useDocuments';
+import { useDocument, useDocuments } from '../../hooks/useDocuments';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { listStudents } from './studentDirectory';
 
 const DEFAULTS = { name: '', phone: null, guardianPhone: null };
 
@@ -45,9 +46,11 @@ export function StudentFormScreen({ studentId }) {
 /** Adding one student is an import of one row, so the same rules decide it. */
 export function NewStudentFormScreen({ batchId }) {
   const batch = useDocument('batches', {}, batchId).document;
+  const rosters = useDocuments('rosters').documents;
 
   async function importOneRow(row, save) {
-    const result = await save({ batchId, rows: [row] });
+    const knownStudents = listStudents(rosters, (id, { phone }) => phone && phone === row.phone);
+    const result = await save({ batchId, rows: [row], knownStudentIds: knownStudents.map(({ id }) => id) });
     if (result.addedCount === 0)
       throw new DomainError(
         'conflict',

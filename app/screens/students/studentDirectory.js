@@ -2,10 +2,12 @@ import { sortByText } from '@batchslate/functions/domain/collections';
 
 const directoriesByRosters = new WeakMap();
 
-function buildDirectory(rosters) {
+/** Lists, by name, each student of `rosters` for whom `isIncluded(id, member)` holds. */
+export function listStudents(rosters, isIncluded = () => true) {
   const studentsById = new Map();
   for (const { id: batchId, members } of rosters) {
     for (const id in members) {
+      if (!isIncluded(id, members[id])) continue;
       const { name, roll, phone, guardianPhone, hasLogin, leftOn } = members[id];
       const known = studentsById.get(id);
       // A past membership holds outdated details, so it never replaces what is known.
@@ -20,7 +22,7 @@ function buildDirectory(rosters) {
 
 /** Lists each student of `rosters` once, by name. `rolls[i]` is their roll in `batchIds[i]`. */
 export function getStudentDirectory(rosters) {
-  if (!directoriesByRosters.has(rosters)) directoriesByRosters.set(rosters, buildDirectory(rosters));
+  if (!directoriesByRosters.has(rosters)) directoriesByRosters.set(rosters, listStudents(rosters));
   return directoriesByRosters.get(rosters);
 }
 

@@ -13,7 +13,7 @@ import { showSuccessToast } from '../../utils/toasts';
 import { getStudentDirectory } from './studentDirectory';
 
 // Each chunk is one transaction. After a failure, importing again adds only what is missing.
-const ROWS_PER_COMMAND = 250;
+const ROWS_PER_COMMAND = 500;
 
 export function useRosterImport(batch, liveRosters) {
   const navigation = useNavigation();
@@ -51,7 +51,9 @@ export function useRosterImport(batch, liveRosters) {
           phone,
           guardianPhone,
         }));
-        addedCount += (await runCommand('importStudents', { batchId: batch.id, rows })).addedCount;
+        const knownStudentIds = chunk.flatMap(({ student }) => student?.id ?? []);
+        addedCount += (await runCommand('importStudents', { batchId: batch.id, rows, knownStudentIds }))
+          .addedCount;
       }
     } catch (error) {
       setProgress(null);

@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { dequal } from 'dequal/lite';
 import { getCurrentStaff } from '../../stores/sessionStore';
+import { waitForNextFrame } from '../../utils/frames';
 import { listenToSubquery } from '../firebase/firestoreReads';
 import { releaseDeliveredSaves } from '../saves/confirmedSaves';
 import { QUERIES } from './queries';
@@ -42,6 +43,9 @@ function subscribe(name, params) {
       const mirrored = await readMirroredQuery(name, params);
       if (isStopped) return;
       updateCacheEntry(queryKey, { ...mirrored, isMirrorChecked: true });
+      // Saved data is drawn before the SDK takes the thread to decode the server's.
+      if (mirrored) await waitForNextFrame();
+      if (isStopped) return;
     }
     unsubscribers = subqueries.map((subquery, index) =>
       listenToSubquery(

@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { formatNumber, normalizeDigits } from '../text.js';
-import { acceptEmptyText, createNameSchema, createTextSchema, idSchema, phoneSchema } from './common.js';
+import {
+  acceptEmptyText,
+  createNameSchema,
+  createTextSchema,
+  idListSchema,
+  idSchema,
+  phoneSchema,
+} from './common.js';
 
 export const studentFieldsSchema = z.object({
   name: createNameSchema('Enter a name'),
@@ -15,6 +22,7 @@ export const rosterRowSchema = studentFieldsSchema.extend({
 
 export const rosterImportSchema = z.object({
   batchId: idSchema,
+  knownStudentIds: idListSchema.default([]),
   rows: z
     .array(rosterRowSchema)
     .min(1, 'Add a student')

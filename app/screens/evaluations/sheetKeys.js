@@ -1,3 +1,5 @@
+import { getSheetId } from '@batchslate/functions/domain/sheets';
+
 export function getSheetRoute({ batchId, examSetId, date }) {
   return { name: 'Sheet', params: examSetId ? { batchId, examSetId } : { batchId, date } };
 }
@@ -9,4 +11,8 @@ export function openSheet(navigation, sheet) {
 
 export function getSheetDraftKey(sheetId) {
   return `Sheet&${sheetId}`;
+}
+
+export function getSheetQuery(sheet) {
+  return ['sheetEvaluations', { batchId: sheet.batchId, sheetId: getSheetId(sheet) }];
 }
