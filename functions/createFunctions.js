@@ -37,7 +37,7 @@ export function createFunctions({ mailGateway, pushGateway = null, secrets = [] 
     requestToJoin: createCallable(requestToJoin),
     runCommand: createCallable(dispatchCommand, { secrets, memory: '512MiB' }),
     fanOutAnnouncement: onDocumentWritten(
-      { document: 'announcements/{id}', retry: true, memory: '512MiB', timeoutSeconds: 540 },
+      { document: 'announcements/{id}', retry: true, secrets, memory: '512MiB', timeoutSeconds: 540 },
       (event) => deliverAnnouncement(services, event.params.id),
     ),
     expireRequests: onSchedule('every 6 hours', () => expireJoinRequests(services)),

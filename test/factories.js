@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { Dataset } from '../dev/demo/Dataset.js';
 
-export const STUDENT_NAMES = [
+const STUDENT_NAMES = [
   'Ayesha Siddiqua',
   'রাফি আহমেদ',
   'Mitu Das',

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { pickUpload } from '../services/files/pickFiles';
 import { removeFiles, uploadFile } from '../services/media';
+import { usePictureUploadStore } from '../stores/uploadStore';
 import { useAction } from './useAction';
 
 /** Picks and uploads a picture for a form value. `onChange` receives its key, a link or null. */
@@ -9,6 +10,12 @@ export function useImageUpload(onChange) {
   const action = useAction((error) => setUpload(({ file }) => ({ file, error })));
   // A file uploaded here and replaced before the form is saved belongs to no record.
   const unsavedKeyRef = useRef(null);
+
+  const isUploading = upload.progress !== undefined;
+  useEffect(() => {
+    usePictureUploadStore.setState({ isUploading });
+    return () => usePictureUploadStore.setState({ isUploading: false });
+  }, [isUploading]);
 
   function changeSource(source, uploadedKey = null) {
     removeFiles([unsavedKeyRef.current]);

@@ -4,7 +4,10 @@ const MAX_WAIT_MS = 500;
 /** Resolves after pending UI updates have been drawn. */
 export function waitForNextFrame() {
   return new Promise((resolve) => {
-    requestAnimationFrame(() => setTimeout(resolve));
-    setTimeout(resolve, MAX_WAIT_MS);
+    const timer = setTimeout(resolve, MAX_WAIT_MS);
+    requestAnimationFrame(() => {
+      clearTimeout(timer);
+      setTimeout(resolve);
+    });
   });
 }

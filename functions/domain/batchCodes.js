@@ -1,5 +1,5 @@
-export const BATCH_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-export const BATCH_CODE_LENGTH = 6;
+const BATCH_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const BATCH_CODE_LENGTH = 6;
 
 /** `getRandomInteger(limit)` must return an integer in [0, limit). */
 export function generateBatchCode(getRandomInteger) {

@@ -1,4 +1,4 @@
-export const CURRICULUM_LEVELS = ['subject', 'chapter', 'topic'];
+const CURRICULUM_LEVELS = ['subject', 'chapter', 'topic'];
 
 /** Returns the level under `parent` (null for a course's root), or undefined under a topic. */
 export function getChildLevel(parent) {

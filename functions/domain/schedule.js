@@ -1,7 +1,7 @@
 import { groupBy, removeDuplicates } from './collections.js';
 import { normalizeText } from './text.js';
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const SUGGESTION_RANGE = { startTime: '06:00', endTime: '23:00' };
 const LAST_MINUTE = 24 * 60 - 1;
 

@@ -202,6 +202,7 @@ test('a half-filled form comes back after the app is killed', async ({ openApp }
   const { dataset, admin } = buildInstitute();
   const device = await openApp(dataset, admin, '/batch-form');
   await fillBatch(device, { days: ['Friday'], startTime: '09:30' });
+  await expect.poll(() => device.readStorage()).toContain('10:30');
   await device.page.reload();
   await expect(device.findField('Name')).toHaveValue('Physics B');
   await expect(device.findText('Fri · 09:30–10:30')).toBeVisible();

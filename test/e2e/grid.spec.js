@@ -109,7 +109,9 @@ test('under "Not entered", a row stays while it is being typed', async ({ openAp
 });
 
 test('60 of 80 scores come back after the app is killed', async ({ openApp }) => {
-  const { dataset, teacher, path, findCell, readScoresByRoll } = buildSheetFixture({ studentCount: 80 });
+  const { dataset, teacher, students, path, findCell, readScoresByRoll } = buildSheetFixture({
+    studentCount: 80,
+  });
   const scoresByRoll = Object.fromEntries(Array.from({ length: 60 }, (_, index) => [index + 1, index % 21]));
   const device = await openApp(dataset, teacher, path);
   await device.tapButton('Next');
@@ -118,6 +120,7 @@ test('60 of 80 scores come back after the app is killed', async ({ openApp }) =>
     await device.page.keyboard.type(`${score}\n`);
   }
   await expect(findCell(device, 61)).toBeInViewport();
+  await expect.poll(() => device.readStorage()).toContain(`${students[59].id}":{"score":"17"`);
   await device.page.reload();
   await saveSheet(device);
   expect(await readScoresByRoll()).toEqual(scoresByRoll);

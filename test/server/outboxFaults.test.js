@@ -31,7 +31,6 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove: jest.fn() }) } }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('../../app/services/crashReports.js', () => ({ reportError: jest.fn() }));
-globalThis.requestAnimationFrame = setImmediate;
 
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 36);
 const FAULTS = ['cut before the write', 'cut during the write', 'reply lost', 'cut after the write'];

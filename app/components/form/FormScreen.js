@@ -4,6 +4,7 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { KeyboardAwareScrollView } from '../keyboard';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { LAYOUT, SIZE } from '../../constants/theme';
+import { usePictureUploadStore } from '../../stores/uploadStore';
 import { ActionMenu } from '../ActionMenu';
 import { ButtonRow } from '../ButtonRow';
 import { LabelButton } from '../LabelButton';
@@ -47,6 +48,7 @@ export function FormScreen({
   children,
 }) {
   const navigation = useNavigation();
+  const { isUploading } = usePictureUploadStore();
   const scrollRef = useRef(null);
   const { rejection } = form;
   useEffect(() => {
@@ -61,7 +63,7 @@ export function FormScreen({
         <LabelButton
           label={submitLabel}
           isBusy={form.isSubmitting}
-          disabledReason={form.disabledReason}
+          disabledReason={isUploading ? 'Wait for the picture' : form.disabledReason}
           onPress={form.submit}
         />
       </ButtonRow>

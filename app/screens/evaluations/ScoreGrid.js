@@ -26,7 +26,7 @@ const PART_COLUMNS = ['creative', 'mcq'];
 
 function EntryProgress({ store, sheet, members }) {
   const isLoading = useStoredDocuments(...getSheetQuery(sheet)).status === 'loading';
-  const enteredCount = useStore(store, (state) => store.selectEnteredCount(state, members));
+  const enteredCount = useStore(store, store.selectEnteredCount);
   const label = isLoading ? 'Loading saved scores…' : `${enteredCount} of ${members.length} entered`;
   return <Meter isInverse value={enteredCount} total={members.length} label={label} />;
 }
@@ -70,10 +70,9 @@ export const ScoreGrid = memo(function SheetScoreGrid({
   const { listRef, focus } = useCellFocus(store, visibleMembers, columns);
 
   function saveOrShowProblem() {
-    const problemRow = [...visibleMembers, ...members]
-      .map(({ id }) => store.getRow(id))
-      .find((row) => row.values.error || row.hasConflict);
-    if (!problemRow) return onSave();
+    const hasProblem = (row) => row.values.error || row.hasConflict;
+    if (!store.selectChangedRows(store.getState()).some(hasProblem)) return onSave();
+    const problemRow = [...visibleMembers, ...members].map(({ id }) => store.getRow(id)).find(hasProblem);
     showEveryone();
     focus.focusCell({
       studentId: problemRow.studentId,

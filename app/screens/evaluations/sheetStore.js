@@ -22,18 +22,28 @@ export function createSheetStore(context, initialEntries = {}) {
   const selectRow = createRowSelector();
   const getRow = (studentId) => selectRow(store.getState(), studentId);
 
+  const changedRowsByState = new WeakMap();
+
   function selectChangedRows(state) {
-    return Object.keys(state.entries)
-      .map((studentId) => selectRow(state, studentId))
-      .filter((row) => row.isChanged);
+    if (!changedRowsByState.has(state)) {
+      const rows = Object.keys(state.entries).map((studentId) => selectRow(state, studentId));
+      changedRowsByState.set(
+        state,
+        rows.filter((row) => row.isChanged),
+      );
+    }
+    return changedRowsByState.get(state);
   }
 
-  function selectEnteredCount(state, members) {
-    return members.filter(({ id }) => {
-      if (!state.entries[id]) return isEntered(state.evaluationsByStudentId.get(id));
-      const { values } = selectRow(state, id);
-      return !values.error && isEntered(values);
-    }).length;
+  function selectEnteredCount(state) {
+    const changedRows = selectChangedRows(state);
+    const savedCount = [...state.evaluationsByStudentId.values()].filter(isEntered).length;
+    const replacedCount = changedRows.filter(({ evaluation }) => isEntered(evaluation)).length;
+    return (
+      savedCount -
+      replacedCount +
+      changedRows.filter(({ values }) => !values.error && isEntered(values)).length
+    );
   }
 
   /** Consecutive changes with one `undoKey`, such as the digits of a score, are undone together. */

@@ -1,4 +1,5 @@
 import { useDraftStore } from '../../stores/draftStore';
+import { waitForNextFrame } from '../../utils/frames';
 import { writeWithEviction } from './mirror';
 import { openStorageArea } from './storageArea';
 
@@ -28,7 +29,8 @@ export function getDraft(key) {
 function scheduleWrite(key, draft) {
   if (!scheduledWrites.has(key)) {
     const scheduled = {};
-    scheduled.promise = lastWrite.then(() => {
+    // Serializing a large draft waits until the keystroke has been drawn.
+    scheduled.promise = lastWrite.then(waitForNextFrame).then(() => {
       scheduledWrites.delete(key);
       return scheduled.draft ? writeWithEviction(area, key, scheduled.draft) : area.remove([key]);
     });

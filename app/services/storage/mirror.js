@@ -4,7 +4,7 @@ import { openStorageArea, serializeValue } from './storageArea';
 
 // Android's AsyncStorage holds 6 MB, at most 2 MB a value. These budgets leave 2 MB for drafts,
 // the outbox and the sign-in. When storage is full, groups are evicted in this order.
-export const BUDGET_BYTES_BY_GROUP = {
+const BUDGET_BYTES_BY_GROUP = {
   recent: 1.25 * MEGABYTE,
   rosters: 1.5 * MEGABYTE,
   core: 1.25 * MEGABYTE,

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-// Raising this needs a migration in `read` and a fixture in test/unit/storage.
-export const FORMAT_VERSION = 1;
+// Raising this needs a migration in `read` and a fixture in test/phone/formats.
+const FORMAT_VERSION = 1;
 
 export function serializeValue(value) {
   return JSON.stringify({ version: FORMAT_VERSION, value });
