@@ -39,6 +39,7 @@ export default [
     },
     settings: { react: { version: 'detect' } },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -7,8 +7,8 @@ export default defineConfig({
   outputDir: '.local/test-results',
   reporter: 'list',
   forbidOnly: true,
-  fullyParallel: true,
-  workers: 2,
+  // The Firestore emulator slows down with every document and listener, so each test has it alone.
+  workers: 1,
   timeout: 120000,
   expect: { timeout: 20000 },
   use: { actionTimeout: 20000, screenshot: 'only-on-failure', launchOptions: getChromiumLaunchOptions() },

@@ -19,12 +19,13 @@ export function ListRow({ title, detail, badges, leading, trailing, onPress, chi
       {onPress && !trailing && <Icon name="chevron-forward" size="small" />}
     </>
   );
-  if (!trailing && !children)
+  if (!trailing && !children) {
     return (
       <Panel onPress={onPress} style={styles.summary}>
         {summary}
       </Panel>
     );
+  }
 
   const SummaryContainer = onPress ? Touchable : View;
   return (

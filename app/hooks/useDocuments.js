@@ -79,8 +79,9 @@ export function useDocument(name, params, id) {
 export function usePagedDocuments(name, params = {}, pageSize = 20) {
   const [page, setPage] = useState({ limit: pageSize, previousDocuments: null });
   const query = useDocuments(name, { ...params, limit: page.limit });
-  if (query.status !== 'ready' && page.previousDocuments)
+  if (query.status !== 'ready' && page.previousDocuments) {
     return { ...query, status: 'ready', documents: page.previousDocuments };
+  }
 
   const hasMore = query.documents.length >= page.limit;
   return {

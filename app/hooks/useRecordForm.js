@@ -72,8 +72,9 @@ export function useRecordForm({
   );
 
   useEffect(() => {
-    for (const [field, message] of Object.entries(rejection?.details?.fieldErrors ?? {}))
+    for (const [field, message] of Object.entries(rejection?.details?.fieldErrors ?? {})) {
       setError(field, { message });
+    }
   }, [rejection, setError]);
 
   const listChangedFiles = (values, otherValues) =>

@@ -16,6 +16,7 @@ let handleReachable = null;
 let pingTimer = null;
 let latestPingId = 0;
 let failureCount = 0;
+let isReconnecting = false;
 
 function schedulePing(delayMs) {
   clearTimeout(pingTimer);
@@ -29,7 +30,10 @@ function recordFailure() {
 }
 
 function recordSuccess() {
-  if (failureCount > 0) reconnectFirestore();
+  if (failureCount > 0 || !useConnectionStore.getState().isFirestoreReachable) {
+    isReconnecting = true;
+    reconnectFirestore();
+  }
   failureCount = 0;
   useConnectionStore.setState({ areFunctionsReachable: true });
   schedulePing(HEARTBEAT_INTERVAL_MS);
@@ -52,6 +56,13 @@ async function pingServer() {
 /** Call after a request got no answer. */
 export function scheduleConnectionCheck() {
   schedulePing(RETRY_INTERVAL_MS);
+}
+
+/** Firestore can lose its stream between two pings. A reconnection of ours is left time to finish. */
+export function reportFirestoreConnection(isConnected) {
+  useConnectionStore.setState({ isFirestoreReachable: isConnected });
+  if (isConnected) isReconnecting = false;
+  else if (!isReconnecting) scheduleConnectionCheck();
 }
 
 function handleNetworkChange({ isConnected }) {

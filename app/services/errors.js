@@ -18,8 +18,9 @@ export class StorageError extends Error {
 
 /** Returns the text to show for `error`, and reports the error if it is not an expected one. */
 export function describeError(error) {
-  if ([DomainError, ConnectionError, StorageError].some((errorClass) => error instanceof errorClass))
+  if ([DomainError, ConnectionError, StorageError].some((errorClass) => error instanceof errorClass)) {
     return error.message;
+  }
   reportError(error);
   return 'Something went wrong. Try again.';
 }

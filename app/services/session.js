@@ -2,11 +2,10 @@ import { dequal } from 'dequal/lite';
 import { NOT_AUTHORIZED_MESSAGE } from '@batchslate/functions/domain/errors';
 import { canAccessBatch, hasPermission } from '@batchslate/functions/domain/permissions';
 import { formatCount } from '@batchslate/functions/domain/text';
-import { useConnectionStore } from '../stores/connectionStore';
 import { useDraftStore } from '../stores/draftStore';
 import { useOutboxStore } from '../stores/outboxStore';
 import { getCurrentStaff, useSessionStore } from '../stores/sessionStore';
-import { startConnectionMonitor } from './connection';
+import { reportFirestoreConnection, startConnectionMonitor } from './connection';
 import { reportError } from './crashReports';
 import { listenToAuthUser, signOutAuthUser } from './firebase/auth';
 import { listenToDocument } from './firebase/firestoreReads';
@@ -60,7 +59,7 @@ async function openSession(staff) {
 async function closeSession({ shouldErase, notice }) {
   stopStaffListener?.();
   useSessionStore.setState({ staff: null, notice });
-  useConnectionStore.setState({ isFirestoreReachable: true });
+  reportFirestoreConnection(true);
   stopLiveQueries();
   await Promise.all([
     sessionArea.clear(),
@@ -77,15 +76,17 @@ function hasLostAccess(previous, staff) {
 }
 
 async function applyStaffRecord(staff) {
-  if (!staff?.active)
+  if (!staff?.active) {
     return closeSession({ shouldErase: false, notice: appendUnsentWork(NOT_AUTHORIZED_MESSAGE) });
+  }
   const previous = getCurrentStaff();
   if (dequal(previous, staff)) return;
 
   if (previous) {
     useSessionStore.setState({ staff });
-    if (hasLostAccess(previous, staff))
+    if (hasLostAccess(previous, staff)) {
       useSessionStore.setState({ notice: appendUnsentWork('You no longer have access to some batches') });
+    }
     await applyAccessChange(staff);
   } else {
     await openSession(staff);
@@ -98,7 +99,7 @@ async function applyStaffRecord(staff) {
 function listenToOwnStaffRecord(uid) {
   let isStopped = false;
   function handleChange({ isConnected, document }) {
-    useConnectionStore.setState({ isFirestoreReachable: isConnected });
+    reportFirestoreConnection(isConnected);
     if (isConnected) queueTransition(() => !isStopped && applyStaffRecord(document));
   }
   const unsubscribe = listenToDocument('staff', uid, handleChange, reportError);
@@ -111,8 +112,9 @@ function listenToOwnStaffRecord(uid) {
 async function applyAuthUser(uid) {
   stopStaffListener?.();
   const staff = getCurrentStaff();
-  if (staff && staff.id !== uid)
+  if (staff && staff.id !== uid) {
     return closeSession({ shouldErase: false, notice: appendUnsentWork('Sign in again to continue') });
+  }
   if (!uid) return;
   stopStaffListener = listenToOwnStaffRecord(uid);
   getServices().pushGateway?.register().catch(reportError);

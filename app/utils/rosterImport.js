@@ -30,10 +30,11 @@ function readRosterRow(texts) {
     text.replace(NO_VALUE_PATTERN, ''),
   );
   const damagedText = [roll, phone, guardianPhone].find((text) => SCIENTIFIC_NOTATION_PATTERN.test(text));
-  if (damagedText)
+  if (damagedText) {
     return {
       error: `The spreadsheet turned a number into ${damagedText}. Format that column as text and type it again.`,
     };
+  }
 
   const { data, error } = rosterRowSchema.safeParse({ name: texts.name, roll, phone, guardianPhone });
   if (data) return data;
@@ -42,8 +43,9 @@ function readRosterRow(texts) {
 }
 
 export function interpretRoster(table, columns) {
-  if (columns.name === null)
+  if (columns.name === null) {
     return createTableProblem('No column of names was found. Choose it under Columns.');
+  }
   return interpretRows(table, columns, readRosterRow);
 }
 

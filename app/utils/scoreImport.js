@@ -68,10 +68,12 @@ function readMarks(texts, { max, split }) {
 }
 
 function findColumnProblem({ header }, columns, max) {
-  if (columns.roll === null && columns.name === null)
+  if (columns.roll === null && columns.name === null) {
     return 'No column of rolls or names was found. Choose one under Columns.';
-  if ([columns.score, columns.creative, columns.mcq].every((index) => index === null))
+  }
+  if ([columns.score, columns.creative, columns.mcq].every((index) => index === null)) {
     return 'It is not clear which column holds the scores. Choose it under Columns.';
+  }
   const statedMaximum = STATED_MAXIMUM_PATTERN.exec(normalizeDigits(header?.[columns.score] ?? ''))?.[1];
   return statedMaximum && Number(statedMaximum) !== max
     ? `That column is out of ${statedMaximum}, and this sheet is out of ${max}`
@@ -101,8 +103,9 @@ export function interpretScores(table, columns, { members, max, split }) {
     if (marks.status === 'blank') return null;
     const { member, error } = findMember(texts);
     if (error) return { error };
-    if (texts.remark.length > LIMITS.remarkLength)
+    if (texts.remark.length > LIMITS.remarkLength) {
       return { error: `A remark has at most ${LIMITS.remarkLength} characters` };
+    }
     return { studentId: member.id, name: member.name, ...marks, remark: texts.remark };
   }
   return rejectRepeatedStudents(interpretRows(table, columns, readScoreRow));

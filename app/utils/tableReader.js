@@ -47,15 +47,17 @@ function parseRows(text) {
     delimiter: chooseDelimiter(text),
     step({ data, errors }) {
       rowNumber += 1;
-      if (errors.length > 0)
+      if (errors.length > 0) {
         throw new DomainError('invalid', `Row ${rowNumber} has a quotation mark that is out of place`);
+      }
       const cells = data.map((cell) => unescapeFormula(collapseWhitespace(cell)));
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_ROW_COUNT)
+      if (rows.length > MAX_ROW_COUNT) {
         throw new DomainError(
           'invalid',
           `Import at most ${formatNumber(LIMITS.rosterMembers)} rows at a time`,
         );
+      }
     },
   });
   return rows;

@@ -46,8 +46,9 @@ export function connectToBackend(ports) {
   async function storeDataset(dataset) {
     for (const entries of splitIntoChunks(dataset.entries, 500)) {
       const writeBatch = firestore.batch();
-      for (const { collection, document } of entries)
+      for (const { collection, document } of entries) {
         writeBatch.set(firestore.collection(collection).doc(document.id), document);
+      }
       await writeBatch.commit();
     }
   }

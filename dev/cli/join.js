@@ -8,8 +8,9 @@ await runCli(async () => {
   const [code, name, phone = ''] = process.argv.slice(2);
   if (!name) throw new Error('Usage: npm run dev:join -- BATCH_CODE "Student name" [phone]');
   const ports = getPorts(process.env.BATCHSLATE_PORT ?? DEFAULT_APP_PORT);
-  if (await isPortFree(LOOPBACK_HOST, ports.functions))
+  if (await isPortFree(LOOPBACK_HOST, ports.functions)) {
     throw new Error('The emulators are not running. Start "npm run dev" first.');
+  }
 
   const backend = connectToBackend(ports);
   const batches = await backend.firestore.collection('batches').where('code', '==', code.toUpperCase()).get();

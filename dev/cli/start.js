@@ -17,8 +17,9 @@ function printInstructions(ports) {
   console.log(
     `\nBatchslate: http://localhost:${ports.app}\n\nTest logins (the code appears in this terminal):`,
   );
-  for (const { email, role, instituteName } of DEMO_LOGINS)
+  for (const { email, role, instituteName } of DEMO_LOGINS) {
     console.log(`  ${email.padEnd(24)} ${ROLE_LABELS[role]}, ${instituteName}`);
+  }
   console.log('\nCtrl-C saves the data and stops everything.\n');
 }
 

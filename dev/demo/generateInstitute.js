@@ -73,8 +73,15 @@ export function generateInstitute({ id, seed, batchCount, studentCount, emailDom
     }),
   };
   const teachers = [staff.teacher];
-  while (teachers.length * BATCHES_PER_TEACHER < batchCount)
-    teachers.push(dataset.addStaff({ role: 'teacher', name: generateName(random) }));
+  while (teachers.length * BATCHES_PER_TEACHER < batchCount) {
+    teachers.push(
+      dataset.addStaff({
+        role: 'teacher',
+        name: generateName(random),
+        email: `teacher${teachers.length + 1}@${emailDomain}`,
+      }),
+    );
+  }
   const courses = COURSE_TITLES.map((title) =>
     dataset.addCourse({
       title,

@@ -37,7 +37,8 @@ export function addTests(dataset, batch) {
 export function addResults(dataset, random, { sheets, students, author }) {
   for (const student of students) {
     const ability = 0.3 + (random.getFraction() + random.getFraction()) * 0.33;
-    for (const sheet of sheets)
+    for (const sheet of sheets) {
       dataset.addEvaluation(sheet, student, author, generateResult(random, sheet, ability));
+    }
   }
 }

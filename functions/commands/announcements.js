@@ -4,8 +4,9 @@ import { createRecordSaveSchema, recordIdSchema } from '../domain/schemas/common
 import { canAnnounceTo } from '../domain/permissions.js';
 
 function requireAudienceAccess(context, announcement) {
-  if (!canAnnounceTo(context.staff, announcement))
+  if (!canAnnounceTo(context.staff, announcement)) {
     throw new DomainError('forbidden', 'You can announce only to your own batches');
+  }
 }
 
 function auditAnnouncement(context, { id, title }, verb) {
@@ -35,8 +36,9 @@ async function sendAnnouncement(context, { id, fields }) {
 async function retryAnnouncement(context, { id }) {
   const announcement = await context.getDocument('announcements', id);
   requireAudienceAccess(context, announcement);
-  if (announcement.status !== 'failed')
+  if (announcement.status !== 'failed') {
     throw new DomainError('conflict', 'This announcement is already on its way');
+  }
   context.updateDocument('announcements', id, { status: 'queued' });
   auditAnnouncement(context, announcement, 'retried');
 }

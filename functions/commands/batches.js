@@ -130,8 +130,9 @@ async function handOverBatches(context, { fromStaffId, toStaffId, confirmedClash
   const [fromStaff, toStaff] = await context.getDocuments('staff', [fromStaffId, toStaffId]);
   const batches = await listBatchesUsing(context, [fromStaffId, toStaffId].map(getInstructorKey));
   const { changedBatches, clashes } = planHandover(batches, { fromStaffId, toStaffId });
-  if (changedBatches.length === 0)
+  if (changedBatches.length === 0) {
     throw new DomainError('conflict', `${fromStaff.name} teaches no active batch`);
+  }
 
   const batchIds = changedBatches.map((batch) => batch.id);
   updateTaughtBatches(context, fromStaff, { removedIds: batchIds });

@@ -12,16 +12,18 @@ function describeItem({ type, title }) {
 
 async function saveContentItem(context, input) {
   const stored = await context.findDocument('contentItems', input.id);
-  for (const batchId of [...input.fields.batchIds, ...(stored?.batchIds ?? [])])
+  for (const batchId of [...input.fields.batchIds, ...(stored?.batchIds ?? [])]) {
     context.requireBatchAccess(batchId);
+  }
   await context.getDocuments('batches', input.fields.batchIds);
   await saveTopicItem(context, AUTHORED_TYPES.saveContentItem, input, describeItem(input.fields));
 }
 
 async function moveContentItem(context, move) {
   const item = await context.getDocument('contentItems', move.id);
-  if (!canEditContentItem(context.staff, item))
+  if (!canEditContentItem(context.staff, item)) {
     throw new DomainError('forbidden', 'Only its author or an admin can move this');
+  }
   await moveDocument(context, 'contentItems', [['topicId', '==', item.topicId]], move);
 }
 

@@ -25,8 +25,9 @@ async function buildNewNode(context, fields) {
   await context.getDocument('courses', fields.courseId);
   const parent = fields.parentId && (await context.getDocument('curriculum', fields.parentId));
   const level = getChildLevel(parent);
-  if (!level || (parent && parent.courseId !== fields.courseId))
+  if (!level || (parent && parent.courseId !== fields.courseId)) {
     throw new DomainError('invalid', 'Nothing can be added here');
+  }
   const siblings = await context.listDocuments('curriculum', listSiblingFilters(fields));
   return { ...fields, level, order: getNextOrder(siblings) };
 }

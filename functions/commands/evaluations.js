@@ -9,8 +9,9 @@ import { saveAuthoredDocuments } from './shared/saveAuthoredDocuments.js';
 async function loadSheet(context, { batchId, examSetId, date }) {
   if (!examSetId) return buildGeneralSheet({ batchId, date });
   const examSet = await context.getDocument('examSets', examSetId);
-  if (examSet.batchId !== batchId)
+  if (examSet.batchId !== batchId) {
     throw new DomainError('conflict', 'This test now belongs to another batch');
+  }
   return buildExamSheet(examSet);
 }
 
@@ -21,8 +22,9 @@ async function saveEvaluations(context, input) {
     context.getDocument('rosters', input.batchId),
   ]);
   for (const row of input.rows) {
-    if (!Object.hasOwn(members, row.studentId))
+    if (!Object.hasOwn(members, row.studentId)) {
       throw new DomainError('not-found', 'A student on this sheet is not in the batch');
+    }
     const scoreError = findScoreError(row, sheet);
     if (scoreError) throw new DomainError('invalid', `${members[row.studentId].name}: ${scoreError}`);
   }

@@ -35,8 +35,9 @@ async function applyItemMarks(context, stored, fields) {
 async function requireScoresStayValid(context, { stored, fields, evaluations }) {
   const entered = evaluations.filter(isEntered);
   if (entered.length === 0) return;
-  if (fields.batchId !== stored.batchId)
+  if (fields.batchId !== stored.batchId) {
     throw createFieldError('batchId', 'This test has scores, so its batch cannot change');
+  }
 
   const [best] = entered.sort((first, second) => second.score - first.score);
   if (best.score > fields.totalMarks) {
@@ -73,12 +74,14 @@ async function saveExamSet(context, { id, base, fields: enteredFields }) {
     for (const evaluation of evaluations) {
       // A set changes batch only while all of its rows are blank.
       if (evaluation.batchId !== batch.id) context.deleteDocument('evaluations', evaluation.id);
-      else if (evaluation.date !== fields.date)
+      else if (evaluation.date !== fields.date) {
         context.updateDocument('evaluations', evaluation.id, { date: fields.date });
+      }
     }
   }
-  for (const batchId of removeDuplicates([batch.id, stored?.batchId ?? batch.id]))
+  for (const batchId of removeDuplicates([batch.id, stored?.batchId ?? batch.id])) {
     bumpExamSetsVersion(context, batchId);
+  }
   context.saveRecord('examSets', { id, stored, fields, label: `the test ${fields.title} for ${batch.name}` });
 }
 
@@ -94,8 +97,9 @@ async function deleteExamSet(context, { id }) {
       noun: 'score',
     },
   ]);
-  for (const evaluation of await listSheetEvaluations(context, id))
+  for (const evaluation of await listSheetEvaluations(context, id)) {
     context.deleteDocument('evaluations', evaluation.id);
+  }
   bumpExamSetsVersion(context, examSet.batchId);
   context.deleteRecord('examSets', id, `the test ${examSet.title}`);
 }

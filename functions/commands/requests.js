@@ -12,8 +12,9 @@ async function loadPendingRequests(context, { batchId, requestIds }) {
   ]);
   for (const request of requests) {
     if (request.batchId !== batchId) throw new DomainError('not-found', 'This request is for another batch');
-    if (request.status !== 'pending')
+    if (request.status !== 'pending') {
       throw new DomainError('conflict', `${request.name}’s request is already ${request.status}`);
+    }
   }
   return { batch, requests };
 }
@@ -44,10 +45,12 @@ async function findStudentByLogin(context, authUserId) {
 
 async function resolveRequester(context, { studentId, authUserId, name, phone, batchId }) {
   const student = await findStudentByLogin(context, authUserId);
-  if (!student)
+  if (!student) {
     return { student: { id: studentId, authUserId, name, phone, guardianPhone: null }, isNew: true };
-  if (student.batchIds.includes(batchId))
+  }
+  if (student.batchIds.includes(batchId)) {
     throw new DomainError('conflict', `${student.name} is already in this batch`);
+  }
   return { student, isNew: false };
 }
 

@@ -22,8 +22,9 @@ async function loadBatchWithRoster(context, batchId) {
 
 async function saveStudent(context, { id, base, fields }) {
   const stored = await context.loadExistingForEdit('students', { id, base });
-  if (!canAccessStudent(context.staff, stored))
+  if (!canAccessStudent(context.staff, stored)) {
     throw new DomainError('forbidden', 'This student is not in your batches');
+  }
   const student = context.saveRecord('students', { id, stored, fields, label: `the student ${fields.name}` });
   await syncRosterMembers(context, student);
 }
@@ -48,8 +49,9 @@ async function addStudentToBatch(context, { batchId, studentId }) {
 async function removeStudentFromBatch(context, { batchId, studentId }) {
   const { batch, roster, timeZone } = await loadBatchWithRoster(context, batchId);
   const student = await context.getDocument('students', studentId);
-  if (!student.batchIds.includes(batchId))
+  if (!student.batchIds.includes(batchId)) {
     throw new DomainError('conflict', `${student.name} is not in this batch`);
+  }
 
   // The name and roll stay, so that old results keep them and a queued sheet still saves.
   const leftOn = getZonedDateTime(context.now, timeZone).date;

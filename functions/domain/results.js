@@ -78,8 +78,9 @@ export function listMarks(evaluations, examSetsById) {
 }
 
 function findConcern(marks, percentages, average) {
-  if (marks.length >= 2 && marks.slice(-2).every(({ status }) => status === 'absent'))
+  if (marks.length >= 2 && marks.slice(-2).every(({ status }) => status === 'absent')) {
     return 'Missed the last two tests';
+  }
   if (percentages.length === 0) return null;
   const drop = roundToHundredths(average - percentages.at(-1));
   return drop >= DROP_THRESHOLD_POINTS ? `Latest is ${Math.round(drop)} points under their average` : null;

@@ -106,8 +106,9 @@ function listSharedResources(meeting, otherMeeting) {
   const instructorIds = meeting.instructorIds.filter((id) => otherMeeting.instructorIds.includes(id));
   if (instructorIds.length > 0) resources.push({ kind: 'instructor', instructorIds });
   const roomName = normalizeText(meeting.room);
-  if (roomName && roomName === normalizeText(otherMeeting.room))
+  if (roomName && roomName === normalizeText(otherMeeting.room)) {
     resources.push({ kind: 'room', instructorIds: [] });
+  }
   return resources;
 }
 

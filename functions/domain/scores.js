@@ -54,12 +54,13 @@ export function parseParts(texts, split) {
     };
   }
   const missing = results.find(({ status }) => status !== 'scored');
-  if (missing)
+  if (missing) {
     return {
       error: `${PART_LABELS[missing.part]}: enter the marks, or 0`,
       column: missing.part,
       isIncomplete: true,
     };
+  }
 
   const [creative, mcq] = results.map(({ score }) => score);
   return { status: 'scored', score: sumMarks([creative, mcq]), parts: { creative, mcq } };

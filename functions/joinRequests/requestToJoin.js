@@ -12,21 +12,24 @@ import { requireSignedIn } from '../server/requireSignedIn.js';
 
 async function findOpenBatch(context, code) {
   const [batch] = await context.listDocuments('batches', [['code', '==', code]]);
-  if (!batch)
+  if (!batch) {
     throw new DomainError(
       'wrong-code',
       'No batch has this code. It may have been replaced; ask the institute for the current one.',
     );
-  if (batch.status === 'archived')
+  }
+  if (batch.status === 'archived') {
     throw new DomainError('batch-archived', 'This batch is archived and takes no requests');
+  }
   return batch;
 }
 
 async function createJoinRequest(context, uid, { code, name, phone }) {
   const batch = await findOpenBatch(context, code);
   const [student] = await context.listDocuments('students', [['authUserId', '==', uid]]);
-  if (student?.batchIds.includes(batch.id))
+  if (student?.batchIds.includes(batch.id)) {
     throw new DomainError('already-enrolled', 'You are already in this batch');
+  }
 
   const pendingRequests = await context.listDocuments('joinRequests', [
     ['authUserId', '==', uid],

@@ -14,13 +14,15 @@ export class CommandContext extends InstituteTransaction {
   }
 
   requirePermission(permission) {
-    if (!hasPermission(this.staff, permission))
+    if (!hasPermission(this.staff, permission)) {
       throw new DomainError('forbidden', 'Your role does not allow this');
+    }
   }
 
   requireBatchAccess(batchId) {
-    if (!canAccessBatch(this.staff, batchId))
+    if (!canAccessBatch(this.staff, batchId)) {
       throw new DomainError('forbidden', 'You are not assigned to this batch');
+    }
   }
 
   /** Returns the stored record (null if new), or throws when `base` is no longer its version. */

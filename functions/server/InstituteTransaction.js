@@ -32,8 +32,9 @@ export class InstituteTransaction {
     const snapshots = await this.transaction.getAll(...ids.map((id) => this.getReference(collection, id)));
     return snapshots.map((snapshot) => {
       const document = snapshot.data() ?? null;
-      if (document && document.instituteId !== this.instituteId)
+      if (document && document.instituteId !== this.instituteId) {
         throw createNotFoundError(collection, snapshot.id);
+      }
       return document;
     });
   }

@@ -23,8 +23,9 @@ async function runInTransaction({ firestore, transaction, uid, save }) {
 
   const inputHash = hashText(JSON.stringify([save.name, save.input]));
   if (receipt) {
-    if (receipt.inputHash !== inputHash)
+    if (receipt.inputHash !== inputHash) {
       throw new DomainError('conflict', 'This save was already sent with other values. Save again.');
+    }
     return { result: JSON.parse(receipt.resultJson), postCommitTasks: [] };
   }
 

@@ -135,8 +135,9 @@ test('the second of two admins who book one instructor at once is asked', async 
   await fillBatch(device, { days: ['Monday'], startTime: '10:00', instructor: teacher });
   await device.page.route('**/runCommand', async (route) => {
     const rivalFields = buildBatchFields({ name: 'Rival', courseId: course.id, instructorIds: [teacher.id] });
-    if (route.request().postData()?.includes('saveBatch'))
+    if (route.request().postData()?.includes('saveBatch')) {
       await runCommand(owner, 'saveBatch', buildCreateInput(rivalFields));
+    }
     await route.continue();
   });
   await device.tapButton('Save batch');

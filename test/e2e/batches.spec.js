@@ -48,8 +48,9 @@ for (const batchCount of [0, 31]) {
   test(`a teacher with ${batchCount} batches has that many`, async ({ openApp }) => {
     const { dataset, course } = buildInstitute();
     const teacher = dataset.addStaff({ role: 'teacher' });
-    for (let index = 0; index < batchCount; index += 1)
+    for (let index = 0; index < batchCount; index += 1) {
       dataset.addStudent(dataset.addBatch(course, { instructorIds: [teacher.id] }));
+    }
     const device = await openApp(dataset, teacher);
     await expect(device.findButton(`Active batches: ${batchCount}`)).toBeVisible();
     await expect(device.findButton(`Students: ${batchCount}`)).toBeVisible();

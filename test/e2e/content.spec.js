@@ -60,8 +60,9 @@ test('a course is saved with its details, facilities, subjects and cover', async
   await device.findButton('Change picture').waitFor();
   await device.tapButton('Save course');
   await expect(device.findRole('img', 'Cover of HSC Science')).toBeVisible();
-  for (const text of ['Two years of science.', 'Printed notes', 'Biology'])
+  for (const text of ['Two years of science.', 'Printed notes', 'Biology']) {
     await expect(device.findText(text)).toBeVisible();
+  }
 });
 
 test('an enrollment deadline after the start is a field error', async ({ openApp }) => {

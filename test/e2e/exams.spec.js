@@ -18,8 +18,9 @@ async function fillMcq(device) {
   await device.tapButton('Add question');
   await device.fillField('Question', 'What is the unit of force?');
   await device.tapButton('Add option');
-  for (const [index, text] of ['Joule', 'Watt', 'Newton'].entries())
+  for (const [index, text] of ['Joule', 'Watt', 'Newton'].entries()) {
     await device.fillField(`Option ${index + 1}`, text);
+  }
 }
 
 test('check 8: an MCQ without a correct option is refused', async ({ openApp }) => {

@@ -7,8 +7,9 @@ import { expect, test } from './fixtures.js';
 test('check 1: an empty institute shows zero counts, the hint and Add', async ({ openApp }) => {
   const dataset = new Dataset();
   const device = await openApp(dataset, dataset.addStaff({ role: 'super_admin' }));
-  for (const label of ['Pending requests', 'Active batches', 'Students'])
+  for (const label of ['Pending requests', 'Active batches', 'Students']) {
     await expect(device.findButton(`${label}: 0`)).toBeVisible();
+  }
   await device.tapTab('Batches');
   await expect(device.findText('No batches yet')).toBeVisible();
   await expect(device.findButton('Add batch')).toBeVisible();

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { backend } from '../support/backend.js';
 import { Device } from '../support/Device.js';
+import { clearDatabase } from '../support/testBackend.js';
 import { expectAccessibleScreen } from './accessibility.js';
 
 // The browser and the Firestore SDK log these for a refused request and for a cut network.
@@ -12,6 +13,7 @@ export { expect };
 export const test = baseTest.extend({
   /** `openApp(dataset, staff, path)` stores `dataset` once and signs `staff`, if given, in on a new device. */
   openApp: async ({ browser }, use) => {
+    await clearDatabase();
     const devices = [];
     const storedDatasets = new Set();
     const consoleMessages = [];

@@ -96,8 +96,9 @@ test('a roster import previews each row’s outcome and adds the accepted ones',
     '1 new',
     'Row 6 · Batch full',
     'Already a student in Chemistry A',
-  ])
+  ]) {
     await expect(device.findText(text)).toBeVisible();
+  }
   await device.expectAccessible('RosterImportPreview');
   await device.tapButton('Add 2 students');
   await expect.poll(() => readDocument('batches', batch.id)).toMatchObject({ enrolledCount: 3 });

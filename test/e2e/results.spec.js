@@ -26,8 +26,9 @@ test('a sheet’s results show its figures and distribution', async ({ openApp }
   const { dataset, teacher, path } = buildResultsFixture();
   const device = await openApp(dataset, teacher, path);
   await device.tapTab('Results');
-  for (const name of ['Mean: 15', 'Median: 18', 'Highest: 19', 'Lowest: 5', 'Absent: 1'])
+  for (const name of ['Mean: 15', 'Median: 18', 'Highest: 19', 'Lowest: 5', 'Absent: 1']) {
     await expect(device.findRole('group', name)).toBeVisible();
+  }
   await expect(device.findRole('img', '0–19%: 0, 20–39%: 1, 40–59%: 0, 60–79%: 0, 80–100%: 3')).toBeVisible();
   await expect(device.findButton('Result sheet')).toHaveCount(0);
   await device.expectAccessible('SheetResults');

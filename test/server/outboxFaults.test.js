@@ -142,8 +142,9 @@ test.each(ROUNDS)(
     while (markers.length < round.saveCount) markers.push(await submitSave(subject));
     const colleagueMarkers = round.hasColleagueEdit ? [randomUUID()] : [];
     // A write whose reply was lost may still be committing, which makes the colleague's edit stale once.
-    for (const marker of colleagueMarkers)
+    for (const marker of colleagueMarkers) {
       await subject.editAsColleague(marker).catch(() => subject.editAsColleague(marker));
+    }
 
     if (round.isRestarted) await app.kill();
     proxy.restore();
@@ -156,11 +157,12 @@ test.each(ROUNDS)(
     const ownStoredMarkers = storedMarkers.filter((marker) => markers.includes(marker));
     expect([...ownStoredMarkers, ...waitingSaves.map(({ label }) => label)]).toEqual(markers);
     expect(storedMarkers).toEqual([...ownStoredMarkers, ...colleagueMarkers]);
-    if (waitingSaves.length > 0)
+    if (waitingSaves.length > 0) {
       expect([round.hasColleagueEdit, waitingSaves[0].rejection.message]).toEqual([
         true,
         'Changed by someone else – reload',
       ]);
+    }
     expect(reportError).not.toHaveBeenCalled();
 
     await discardSaves(waitingSaves);

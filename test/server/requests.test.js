@@ -94,8 +94,9 @@ test('one login in two batches is one Student', async () => {
   }));
   const uid = randomUUID();
   const batches = [institute.batch, institute.secondBatch];
-  for (const batch of batches)
+  for (const batch of batches) {
     await acceptRequest({ ...institute, batch }, (await sendJoinRequest(batch, { uid })).requestId);
+  }
   expect(await listDocuments('students', { authUserId: uid })).toMatchObject([
     { batchIds: batches.map(({ id }) => id) },
   ]);
@@ -106,8 +107,9 @@ test('ten wrong codes in an hour block the student', async () => {
   const uid = randomUUID();
   const sendCode = (code) => requestToJoin(backend, { uid, data: { instituteId, code, name: 'Rafi Ahmed' } });
   const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
-  for (let attemptCount = 0; attemptCount < 10; attemptCount += 1)
+  for (let attemptCount = 0; attemptCount < 10; attemptCount += 1) {
     await expect(sendCode('000000')).rejects.toMatchObject({ code: 'wrong-code' });
+  }
   await expect(sendCode(batch.code).finally(() => clock.mockRestore())).rejects.toMatchObject({
     code: 'rate-limited',
   });

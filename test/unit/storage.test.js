@@ -21,8 +21,9 @@ function buildDraft(text) {
 
 async function mirrorInstitute(batchCount, studentCount) {
   const institute = generateInstitute({ seed: 3, batchCount, studentCount, emailDomain: 'example.com' });
-  for (const name of ['batches', 'staff', 'rosters'])
+  for (const name of ['batches', 'staff', 'rosters']) {
     await writeMirroredQuery(name, {}, { documents: institute.dataset.listDocuments(name) });
+  }
   return institute;
 }
 

@@ -32,8 +32,9 @@ function ErrorCount() {
 function RejectionNotice({ form, describeChange }) {
   const { rejection, record } = form;
   if (!rejection || rejection.details?.fieldErrors) return null;
-  if (rejection.code === 'stale' && record)
+  if (rejection.code === 'stale' && record) {
     return <StaleNotice form={form} describeChange={describeChange} />;
+  }
   return <Notice tone="error" title={rejection.message} />;
 }
 

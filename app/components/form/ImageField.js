@@ -11,8 +11,9 @@ import { LinkField, NO_STORAGE_HINT } from './LinkField';
 export function ImageField({ label, value, onChange, error }) {
   const upload = useImageUpload(onChange);
   const offlineReason = useOfflineReason();
-  if (!useHasMediaStore())
+  if (!useHasMediaStore()) {
     return <LinkField label={label} hint={NO_STORAGE_HINT} value={value} onChange={onChange} error={error} />;
+  }
 
   return (
     <Field label={label} hint="A picture of up to 5 MB." error={upload.error ?? error}>

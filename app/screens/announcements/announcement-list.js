@@ -15,8 +15,9 @@ import { formatStaffName, joinDetails } from '../../utils/formatText';
 import { useDescribeAnnouncement } from './useDescribeAnnouncement';
 
 function getDeliveryBadge({ status, recipientCount }) {
-  if (status === 'sent')
+  if (status === 'sent') {
     return { label: `Sent to ${formatCount(recipientCount, 'recipient')}`, tone: 'success' };
+  }
   return status === 'failed' ? { label: 'Failed', tone: 'error' } : { label: 'Queued', tone: 'warning' };
 }
 

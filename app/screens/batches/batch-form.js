@@ -51,8 +51,9 @@ function WeekSummary() {
   const batch = useWatch();
   const { weekStartsOn } = useInstitute();
   const meetings = listMeetings(batch);
-  if (meetings.length === 0 || meetings.some((meeting) => getDurationMinutes(meeting) <= 0))
+  if (meetings.length === 0 || meetings.some((meeting) => getDurationMinutes(meeting) <= 0)) {
     return 'Choose the days and times';
+  }
   return joinDetails(formatSchedule({ ...batch, room: '' }, weekStartsOn), formatWeeklyLoad(meetings));
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { sortByText } from '@batchslate/functions/domain/collections';
 import { listTaughtBatches, planHandover } from '@batchslate/functions/domain/handover';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { SelectField } from '../../components/form/SelectField';
@@ -26,7 +27,7 @@ export function HandoverScreen({ staffId: fromStaffId }) {
   const [toStaffId, setToStaffId] = useState(null);
 
   const taughtBatches = useMemo(
-    () => listTaughtBatches(batches.documents, fromStaffId),
+    () => sortByText(listTaughtBatches(batches.documents, fromStaffId), 'name'),
     [batches.documents, fromStaffId],
   );
   const clashes = toStaffId ? planHandover(batches.documents, { fromStaffId, toStaffId }).clashes : [];
@@ -34,8 +35,9 @@ export function HandoverScreen({ staffId: fromStaffId }) {
   const hasBatches = taughtBatches.length > 0;
 
   async function handOver() {
-    if (await command.run({ fromStaffId, toStaffId }, { clashes, successMessage: 'Batches handed over' }))
+    if (await command.run({ fromStaffId, toStaffId }, { clashes, successMessage: 'Batches handed over' })) {
       navigation.goBack();
+    }
   }
 
   const header = (

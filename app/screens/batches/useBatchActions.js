@@ -28,12 +28,14 @@ function useStatusAction(batch) {
   async function archiveBatch() {
     const message =
       'It leaves the timetable and takes no requests. Its roster and results stay, and you can restore it.';
-    if (await requestConfirmation({ title: `Archive ${batch.name}?`, message, confirmLabel: 'Archive' }))
+    if (await requestConfirmation({ title: `Archive ${batch.name}?`, message, confirmLabel: 'Archive' })) {
       setStatus('archived', 'Batch archived');
+    }
   }
 
-  if (batch.status === 'active')
+  if (batch.status === 'active') {
     return { label: 'Archive', icon: 'archive-outline', disabledReason, onPress: archiveBatch };
+  }
   return {
     label: 'Restore',
     icon: 'arrow-undo-outline',

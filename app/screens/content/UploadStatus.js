@@ -7,8 +7,9 @@ import { useContentUpload } from './useContentActions';
 export function UploadStatus({ item }) {
   const { progress, hasFailed, retry } = useContentUpload(item);
   const offlineReason = useOfflineReason();
-  if (progress !== null)
+  if (progress !== null) {
     return <ProgressLine label={`Uploading, ${Math.round(progress * 100)}%`} fraction={progress} />;
+  }
   if (!hasFailed) return null;
   return (
     <Notice title="The upload did not finish">

@@ -16,12 +16,13 @@ import { listSheetSaves } from './useSheetStore';
 function selectDraftStatus(store, state) {
   const changedRows = store.selectChangedRows(state);
   if (changedRows.length === 0) return null;
-  if (!state.isDraftKept)
+  if (!state.isDraftKept) {
     return {
       tone: 'error',
       icon: 'alert-circle-outline',
       message: 'Not kept: this phone’s storage is full. Free some space, then save.',
     };
+  }
 
   const conflictCount = changedRows.filter((row) => row.hasConflict).length;
   const isBeingCompleted = (row) => row.values.isIncomplete && row.studentId === state.activeCell?.studentId;
@@ -51,8 +52,9 @@ function SheetStatus({ store }) {
     ({ saves }) => listSheetSaves(saves, store.getState().sheet.id).length > 0,
   );
   if (draftStatus) return <StatusLine {...draftStatus} />;
-  if (isWaiting)
+  if (isWaiting) {
     return <StatusLine tone="info" icon="sync-outline" message="Saved on this phone · waiting to sync" />;
+  }
   if (hasSavedRows) return <StatusLine tone="success" icon="cloud-done-outline" message="All saved" />;
   return <StatusLine tone="neutral" icon="create-outline" message="Tap a score, or Next, to start" />;
 }
@@ -60,8 +62,9 @@ function SheetStatus({ store }) {
 export function GridFooter({ store, focus, firstColumn, onSave }) {
   function markAbsent() {
     const { activeCell } = store.getState();
-    if (activeCell && !store.getRow(activeCell.studentId).isLocked)
+    if (activeCell && !store.getRow(activeCell.studentId).isLocked) {
       store.editRows([[activeCell.studentId, ABSENT_EDIT]]);
+    }
     focus.moveToRow(1, firstColumn);
   }
   return (

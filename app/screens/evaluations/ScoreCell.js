@@ -46,9 +46,9 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
   function handleKeyPress(event) {
     const { key } = event.nativeEvent;
     if (ROW_STEPS_BY_KEY[key]) focus.moveToRow(ROW_STEPS_BY_KEY[key]);
-    else if (COLUMNS_BY_KEY[key] && column !== 'score')
+    else if (COLUMNS_BY_KEY[key] && column !== 'score') {
       focus.focusCell({ studentId, column: COLUMNS_BY_KEY[key] });
-    else return;
+    } else return;
     event.preventDefault();
   }
 

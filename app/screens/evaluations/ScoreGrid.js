@@ -34,7 +34,7 @@ function EntryProgress({ store, sheet, members }) {
 /** The grid works without the saved scores; a row that turns out to exist becomes a conflict. */
 function LoadProblem({ sheet }) {
   const { status, retry } = useStoredDocuments(...getSheetQuery(sheet));
-  if (status === 'error')
+  if (status === 'error') {
     return (
       <StatusLine
         tone="error"
@@ -44,6 +44,7 @@ function LoadProblem({ sheet }) {
         onPress={retry}
       />
     );
+  }
   if (status !== 'unavailable') return null;
   return (
     <StatusLine

@@ -21,12 +21,13 @@ function previewRow(store, { rowNumber, name, studentId, status, score, parts, r
   const values = { status, score, parts, remark: remark || entry.remark };
   const row = { rowNumber, name, detail: formatResult(values) };
   if (dequal(values, current)) return { ...row, badge: BADGES.unchanged };
-  if (isLocked)
+  if (isLocked) {
     return {
       ...row,
       badge: REFUSED_BADGE,
       detail: 'A colleague entered this, and only a teacher can change it',
     };
+  }
 
   const edit = [studentId, { ...formatMarkTexts(values), remark: values.remark }];
   if (current.error || current.status === 'blank') return { ...row, edit, badge: BADGES.new };

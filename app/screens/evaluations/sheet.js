@@ -42,8 +42,9 @@ function Sheet({ sheet, batch, roster, evaluations }) {
   const { split, totalMarks } = sheet;
   const maximum = split ? `out of ${split.creative} + ${split.mcq}` : `out of ${totalMarks}`;
 
-  if (view === 'import')
+  if (view === 'import') {
     return <ScoreImport store={store} sheet={sheet} roster={roster} onClose={() => setView('scores')} />;
+  }
   if (view === 'results') {
     const hasDraft = store.selectChangedRows(store.getState()).length > 0;
     return (

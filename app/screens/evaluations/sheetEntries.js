@@ -33,11 +33,13 @@ export function buildCellEdit(column, text) {
 
 function parseEntry(entry, { split, totalMarks }) {
   const remark = entry.remark.trim();
-  if (remark.length > LIMITS.remarkLength)
+  if (remark.length > LIMITS.remarkLength) {
     return { error: `A remark has at most ${LIMITS.remarkLength} characters` };
+  }
   const hasParts = Boolean(entry.creative || entry.mcq);
-  if (hasParts && !split)
+  if (hasParts && !split) {
     return { error: `This test no longer has parts. Enter the total of ${entry.creative} and ${entry.mcq}.` };
+  }
   return {
     parts: null,
     remark,
@@ -81,8 +83,9 @@ export function restoreEntries(saves, entries) {
   const addEntry = (studentId, entry) => {
     restored[studentId] = { ...entry, base: (restored[studentId] ?? entry).base };
   };
-  for (const row of saves.flatMap((save) => save.input.rows))
+  for (const row of saves.flatMap((save) => save.input.rows)) {
     addEntry(row.studentId, { ...buildEntry(row), base: row.base });
+  }
   for (const [studentId, entry] of Object.entries(entries)) addEntry(studentId, entry);
   return restored;
 }

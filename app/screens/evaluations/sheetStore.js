@@ -79,8 +79,9 @@ export function createSheetStore(context, initialEntries = {}) {
 
   function undoEdit() {
     const { undoSteps } = store.getState();
-    if (undoSteps.length > 0)
+    if (undoSteps.length > 0) {
       store.setState({ entries: undoSteps.at(-1).entries, undoSteps: undoSteps.slice(0, -1) });
+    }
   }
 
   /** Drops `submittedEntries`. A row that was typed in meanwhile stays, on top of the save if it was in it. */

@@ -37,8 +37,9 @@ function createCellFocus(store, listRef, layoutRef) {
   function registerInput(cell, input) {
     const key = getCellKey(cell);
     inputsByKey.set(key, input);
-    if (awaitedCell && getCellKey(awaitedCell) === key)
+    if (awaitedCell && getCellKey(awaitedCell) === key) {
       requestAnimationFrame(() => inputsByKey.has(key) && focusCell(cell));
+    }
     return () => {
       if (inputsByKey.get(key) === input) inputsByKey.delete(key);
     };
@@ -81,8 +82,9 @@ export function useCellFocus(store, members, columns) {
   useEffect(() => {
     // Absent acts on the active row, so a row that is no longer listed must not stay active.
     const { activeCell } = store.getState();
-    if (activeCell && !members.some(({ id }) => id === activeCell.studentId))
+    if (activeCell && !members.some(({ id }) => id === activeCell.studentId)) {
       store.setState({ activeCell: null });
+    }
     focus.revealAwaitedCell();
   }, [store, focus, members]);
 

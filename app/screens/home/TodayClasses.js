@@ -20,12 +20,13 @@ export function TodayClasses() {
     () => sortByStartTime(listActiveMeetings(batches.documents).filter((meeting) => meeting.day === day)),
     [batches.documents, day],
   );
-  if (batches.status !== 'ready')
+  if (batches.status !== 'ready') {
     return (
       <Panel>
         <QueryState query={batches} />
       </Panel>
     );
+  }
 
   const shownMeetings = meetings.filter(({ endTime }) => endTime > time).slice(0, SHOWN_CLASS_COUNT);
   const nextStartTime = shownMeetings.find(({ startTime }) => startTime > time)?.startTime;

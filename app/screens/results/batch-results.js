@@ -58,10 +58,12 @@ function MatrixBody({ members, evaluations, examSets, showsOnlyFlagged }) {
     [members, evaluations, examSets],
   );
   const shownStudents = showsOnlyFlagged ? students.filter(({ concern }) => concern) : students;
-  if (sheets.length === 0)
+  if (sheets.length === 0) {
     return <StateMessage icon="stats-chart-outline" message="No scores were saved for these dates." />;
-  if (shownStudents.length === 0)
+  }
+  if (shownStudents.length === 0) {
     return <StateMessage icon="happy-outline" message="Nobody is flagged for these dates." />;
+  }
   return <ResultsMatrix sheets={sheets} students={shownStudents} />;
 }
 

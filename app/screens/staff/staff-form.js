@@ -38,10 +38,11 @@ function StaffForm({ record }) {
   const taughtNames = formatNames(record?.taughtBatchIds ?? [], useDocumentsById('batches'));
 
   function closeForm({ fields, result }) {
-    if (result.isMailSent === false)
+    if (result.isMailSent === false) {
       showErrorToast(
         `${fields.name} was added, but the e-mail could not be sent. Tell them to sign in with ${fields.email}.`,
       );
+    }
     navigation.goBack();
   }
 

@@ -26,7 +26,7 @@ export function useActivationAction({ id, name, active }, taughtCount) {
     if (await requestConfirmation(offer)) navigation.navigate('Handover', { staffId: id });
   }
 
-  if (active)
+  if (active) {
     return {
       label: 'Deactivate',
       icon: 'ban-outline',
@@ -34,6 +34,7 @@ export function useActivationAction({ id, name, active }, taughtCount) {
       disabledReason,
       onPress: deactivateStaff,
     };
+  }
   return {
     label: 'Reactivate',
     icon: 'refresh',

@@ -51,11 +51,12 @@ export function NewStudentFormScreen({ batchId }) {
   async function importOneRow(row, save) {
     const knownStudents = listStudents(rosters, (id, { phone }) => phone && phone === row.phone);
     const result = await save({ batchId, rows: [row], knownStudentIds: knownStudents.map(({ id }) => id) });
-    if (result.addedCount === 0)
+    if (result.addedCount === 0) {
       throw new DomainError(
         'conflict',
         `${row.name} is already in this batch. To add a namesake, give them a roll.`,
       );
+    }
     return result;
   }
 

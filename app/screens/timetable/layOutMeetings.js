@@ -5,8 +5,9 @@ export function layOutMeetings(meetings) {
   const clusters = [];
   for (const meeting of sortByStartTime(meetings)) {
     const hasEnded = (endTime) => endTime <= meeting.startTime;
-    if (clusters.length === 0 || clusters.at(-1).laneEndTimes.every(hasEnded))
+    if (clusters.length === 0 || clusters.at(-1).laneEndTimes.every(hasEnded)) {
       clusters.push({ laneEndTimes: [], members: [] });
+    }
     const { laneEndTimes, members } = clusters.at(-1);
     const freeIndex = laneEndTimes.findIndex(hasEnded);
     const laneIndex = freeIndex < 0 ? laneEndTimes.length : freeIndex;

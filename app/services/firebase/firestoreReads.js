@@ -43,8 +43,9 @@ export function listenToSubquery(subquery, onDocuments, onError) {
   }
   function handleSnapshot(snapshot) {
     for (const change of snapshot.docChanges()) convertedById.delete(change.doc.id);
-    if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites)
+    if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) {
       onDocuments(snapshot.docs.map(convertDocument));
+    }
   }
   return onSnapshot(buildQuery(subquery), LISTEN_OPTIONS, handleSnapshot, onError);
 }

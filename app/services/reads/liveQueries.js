@@ -33,8 +33,9 @@ function subscribe(name, params) {
     updateCacheEntry(queryKey, { documents, isLive: true, isPartial: false, error: null });
     releaseDeliveredSaves(documents);
     clearTimeout(mirrorTimer);
-    if (subqueries.length > 0)
+    if (subqueries.length > 0) {
       mirrorTimer = setTimeout(() => writeMirroredQuery(name, params, { documents }), MIRROR_DELAY_MS);
+    }
   }
 
   async function start() {

@@ -16,6 +16,7 @@ function releaseSave(saveId) {
 }
 
 function scheduleRelease(saveId) {
+  if (!useOutboxStore.getState().confirmedSaves.some((save) => save.saveId === saveId)) return;
   setTimeout(
     () => (selectIsOnline(useConnectionStore.getState()) ? releaseSave(saveId) : scheduleRelease(saveId)),
     DELIVERY_TIMEOUT_MS,
@@ -31,7 +32,8 @@ export function retainConfirmedSave(save) {
 
 export function releaseDeliveredSaves(documents) {
   for (const { saveId } of useOutboxStore.getState().confirmedSaves) {
-    if (documents.some((document) => document.saveId === saveId))
+    if (documents.some((document) => document.saveId === saveId)) {
       setTimeout(() => releaseSave(saveId), LISTENER_SPREAD_MS);
+    }
   }
 }

@@ -27,8 +27,9 @@ export function loadFormState({ route, record, defaults }) {
   const draft = getDraft(getDraftKey(route))?.data;
   const rejectedSaves = listRejectedRecordSaves(draft?.origin.id ?? record?.id ?? route.params?.newId);
   const rejection = rejectedSaves[0]?.rejection ?? null;
-  if (draft)
+  if (draft) {
     return { origin: draft.origin, values: { ...defaults, ...draft.values }, rejection, isRestored: true };
+  }
 
   if (rejection) {
     const [{ input, baseValues }] = rejectedSaves;

@@ -31,8 +31,9 @@ function waitForAnswer(saveId) {
       const save = saves.find((candidate) => candidate.saveId === saveId);
       if (!save) return finish(resolve, { isWaiting: false });
       const { rejection } = save;
-      if (rejection)
+      if (rejection) {
         return finish(reject, new DomainError(rejection.code, rejection.message, rejection.details));
+      }
       const isSendable =
         useConnectionStore.getState().areFunctionsReachable && listSendableSaves(saves).includes(save);
       if (!isSendable) finish(resolve, { isWaiting: true });

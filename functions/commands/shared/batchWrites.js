@@ -6,10 +6,11 @@ import { buildStaffScope } from '../../domain/staffScope.js';
 /** Throws with `details.clashes` unless each of `clashes` was confirmed; audits the confirmation. */
 export function requireClashConfirmation(context, clashes, confirmedClashKeys) {
   const unconfirmed = clashes.find((clash) => !confirmedClashKeys.includes(getClashKey(clash)));
-  if (unconfirmed)
+  if (unconfirmed) {
     throw new DomainError('clash', `${unconfirmed.ownBatchName} clashes with ${unconfirmed.batchName}`, {
       clashes,
     });
+  }
 
   for (const [batchId, batchClashes] of groupBy(clashes, (clash) => clash.ownBatchId)) {
     const otherNames = removeDuplicates(batchClashes.map((clash) => clash.batchName));
@@ -23,8 +24,9 @@ export function requireClashConfirmation(context, clashes, confirmedClashKeys) {
 }
 
 export function updateTaughtBatches(context, staff, { addedIds = [], removedIds = [] }) {
-  if (addedIds.length > 0 && !staff.active)
+  if (addedIds.length > 0 && !staff.active) {
     throw createFieldError('instructorIds', `${staff.name} is no longer active`);
+  }
   const taughtBatchIds = removeDuplicates([...staff.taughtBatchIds, ...addedIds]).filter(
     (id) => !removedIds.includes(id),
   );

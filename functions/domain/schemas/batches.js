@@ -27,8 +27,9 @@ const meetingSchema = z.object({
 });
 
 function checkEndTimes(batch, context) {
-  if (batch.endTime <= batch.startTime)
+  if (batch.endTime <= batch.startTime) {
     context.addIssue({ code: 'custom', path: ['endTime'], message: END_MESSAGE });
+  }
   for (const { day, startTime, endTime } of listMeetings(batch)) {
     if (batch.dayOverrides[day] && endTime <= startTime) {
       context.addIssue({

@@ -24,13 +24,15 @@ function checkItem(item, context) {
   const [linkField, unusedField] =
     item.type === 'video' ? ['videoUrl', 'documentUrl'] : ['documentUrl', 'videoUrl'];
   if (!item[linkField] && !item.fileName) addIssue(linkField, 'Choose a file or enter a link');
-  if (item[unusedField] || (item[linkField] && (item.fileName || item.fileKey)))
+  if (item[unusedField] || (item[linkField] && (item.fileName || item.fileKey))) {
     addIssue(linkField, 'Give one file or one link');
+  }
   const uploadError =
     item.fileName && findUploadError(item.type, { name: item.fileName, sizeBytes: item.sizeBytes });
   if (uploadError) addIssue('fileName', uploadError);
-  if (item.published && item.batchIds.length === 0)
+  if (item.published && item.batchIds.length === 0) {
     addIssue('batchIds', 'Choose at least one batch to publish to');
+  }
 }
 
 /** An item as its form holds it: `fileName` without `fileKey` is a file that awaits its upload. */

@@ -14,11 +14,13 @@ import {
 function checkOptions({ type, options, correctIndex }, context) {
   if (type !== 'mcq') return;
   const addIssue = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
-  if (options.length < MIN_OPTION_COUNT || options.length > MAX_OPTION_COUNT)
+  if (options.length < MIN_OPTION_COUNT || options.length > MAX_OPTION_COUNT) {
     addIssue('options', 'Give two to six options');
+  }
   if (options.includes('')) addIssue('options', 'Fill in or remove each empty option');
-  if (options.some((option) => option.length > LIMITS.optionLength))
+  if (options.some((option) => option.length > LIMITS.optionLength)) {
     addIssue('options', `Use at most ${LIMITS.optionLength} characters an option`);
+  }
   if (options[correctIndex] === undefined) addIssue('correctIndex', 'Mark the correct option');
 }
 
