@@ -14,6 +14,11 @@ export function formatTime(time) {
   return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
+/** Like formatTime, but "4:00 pm" becomes "4 pm". */
+export function formatHour(time) {
+  return USES_24_HOUR_CLOCK ? time : formatTime(time).replace(':00', '');
+}
+
 export function formatPeriod({ startTime, endTime }) {
   const [start, end] = [formatTime(startTime), formatTime(endTime)];
   const sharesSuffix = !USES_24_HOUR_CLOCK && start.slice(-2) === end.slice(-2);

@@ -33,7 +33,7 @@ test('Sign in renders', async () => {
 test.each(Object.keys(ALL_ROUTES))('%s renders its data', openRoute);
 
 test.each([
-  ['Timetable', 'Week', 'Physics C'],
+  ['Timetable', 'Week', 'Phys C'],
   ['Timetable', 'Instructors', '3 batches'],
   ['Sheet', 'Results', 'Score distribution'],
   ['BatchDetail', 'Requests (3)', 'Decline'],

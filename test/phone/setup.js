@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // The first render of a screen also transforms its modules.
 configure({ asyncUtilTimeout: 30000 });
@@ -19,6 +20,12 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // Libraries that ship no working mock.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));

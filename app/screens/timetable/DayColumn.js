@@ -15,7 +15,14 @@ import { formatPeriod, formatTime } from '../../utils/formatTimes';
 
 export const HOUR_HEIGHT = SIZE.addButton;
 
-function MeetingBlock({ meeting, firstHour }) {
+const FULL_NAME_WIDTH = 84;
+
+/** Turns "Chemistry A" into "Chem A". Other scripts wrap instead, since a cut could split a letter. */
+function abbreviateName(name) {
+  return name.replace(/([a-z]{4})[a-z]{2,}/gi, '$1');
+}
+
+function MeetingBlock({ meeting, firstHour, columnWidth }) {
   const navigation = useNavigation();
   const { batchId, batchName, day, hasClash, laneIndex, laneCount } = meeting;
   const frame = {
@@ -32,7 +39,7 @@ function MeetingBlock({ meeting, firstHour }) {
     >
       <Gradient name={getGradientName(batchId)} style={[styles.block, hasClash && styles.clashing]}>
         <InverseText variant="tag" isCentered maxFontSizeMultiplier={1.2}>
-          {batchName}
+          {columnWidth / laneCount < FULL_NAME_WIDTH ? abbreviateName(batchName) : batchName}
         </InverseText>
       </Gradient>
     </Touchable>
@@ -56,7 +63,7 @@ export function DayColumn({ day, hours, meetings, width, onPressSlot }) {
         );
       })}
       {meetings.map((meeting) => (
-        <MeetingBlock key={meeting.id} meeting={meeting} firstHour={hours[0]} />
+        <MeetingBlock key={meeting.id} meeting={meeting} firstHour={hours[0]} columnWidth={width} />
       ))}
     </View>
   );

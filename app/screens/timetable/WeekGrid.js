@@ -14,11 +14,11 @@ import { LAYOUT, SIZE, SPACING } from '../../constants/theme';
 import { useInstitute, useInstituteClock } from '../../hooks/useLookups';
 import { usePinnedColumn } from '../../hooks/usePinnedColumn';
 import { formatShortDayName } from '../../utils/formatDates';
-import { formatTime } from '../../utils/formatTimes';
+import { formatHour } from '../../utils/formatTimes';
 import { DayColumn, HOUR_HEIGHT } from './DayColumn';
 import { layOutMeetings } from './layOutMeetings';
 
-const LANE_WIDTH = 68;
+const LANE_WIDTH = SIZE.touchTarget;
 const MAX_LANE_COUNT = 16;
 const DEFAULT_HOUR_RANGE = [9, 18];
 
@@ -62,7 +62,7 @@ export function WeekGrid({ meetings, onPressSlot }) {
 
   const hours = listHours(meetings);
   const getWidth = ({ laneCount }) =>
-    Math.max(laneCount * LANE_WIDTH, SIZE.touchTarget, (viewportWidth - SIZE.addButton) / columns.length);
+    Math.max(Math.max(1, laneCount) * LANE_WIDTH, (viewportWidth - SIZE.field) / columns.length);
   return (
     <Panel style={styles.panel} onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}>
       <Animated.ScrollView {...scrollProps}>
@@ -88,7 +88,7 @@ export function WeekGrid({ meetings, onPressSlot }) {
                   isCentered
                   style={styles.hour}
                 >
-                  {formatTime(convertMinutesToTime(hour * 60))}
+                  {formatHour(convertMinutesToTime(hour * 60))}
                 </MutedText>
               ))}
             </Animated.View>
@@ -111,7 +111,7 @@ export function WeekGrid({ meetings, onPressSlot }) {
 const styles = StyleSheet.create({
   panel: { flex: 1, margin: SPACING.lg, padding: 0, overflow: 'hidden' },
   row: { flexDirection: 'row' },
-  axis: { width: SIZE.addButton, backgroundColor: COLORS.surface },
+  axis: { width: SIZE.field, backgroundColor: COLORS.surface },
   dayLabel: { paddingVertical: SPACING.sm },
   hour: { height: HOUR_HEIGHT },
 });
