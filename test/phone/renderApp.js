@@ -2,6 +2,7 @@ import { captureException } from '@sentry/react-native';
 import { cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../app/App';
+import { queryClient } from '../../app/services/reads/queryClient';
 import { signOut } from '../../app/services/session';
 import { loadDataset } from './fakeFirebase';
 
@@ -10,6 +11,9 @@ jest.mock('../../app/services/firebase/callables', () => require('./fakeFirebase
 jest.mock('../../app/services/firebase/firestoreReads', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/firestoreWrites', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/reconnectFirestore', () => require('./fakeFirebase'));
+
+// A cache eviction timer would keep Jest from exiting.
+queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity } });
 
 afterEach(async () => {
   cleanup();
