@@ -11,16 +11,30 @@ const HEARTBEAT_INTERVAL_MS = 45000;
 // After this many failures in a row, retries slow down to save battery.
 const FAST_RETRY_COUNT = 120;
 const SLOW_RETRY_INTERVAL_MS = 10000;
+// Doubles with each attempt, so that a slow link gets the time that it needs.
+const FIRST_RECONNECT_DELAY_MS = 8000;
+const MAX_RECONNECT_DELAY_MS = 64000;
 
 let handleReachable = null;
 let pingTimer = null;
 let latestPingId = 0;
 let failureCount = 0;
-let isReconnecting = false;
+let reconnectTimer = null;
 
 function schedulePing(delayMs) {
   clearTimeout(pingTimer);
   pingTimer = setTimeout(pingServer, delayMs);
+}
+
+/** Firestore's stream can drop or stall while pings succeed, and the SDK then waits up to a minute. */
+function scheduleReconnect(delayMs) {
+  clearTimeout(reconnectTimer);
+  reconnectTimer = setTimeout(() => {
+    const { areFunctionsReachable, isFirestoreReachable } = useConnectionStore.getState();
+    if (isFirestoreReachable || !areFunctionsReachable) return;
+    reconnectFirestore();
+    scheduleReconnect(Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS));
+  }, delayMs);
 }
 
 function recordFailure() {
@@ -30,9 +44,9 @@ function recordFailure() {
 }
 
 function recordSuccess() {
-  if (failureCount > 0 || !useConnectionStore.getState().isFirestoreReachable) {
-    isReconnecting = true;
+  if (failureCount > 0) {
     reconnectFirestore();
+    scheduleReconnect(FIRST_RECONNECT_DELAY_MS);
   }
   failureCount = 0;
   useConnectionStore.setState({ areFunctionsReachable: true });
@@ -58,11 +72,9 @@ export function scheduleConnectionCheck() {
   schedulePing(RETRY_INTERVAL_MS);
 }
 
-/** Firestore can lose its stream between two pings. A reconnection of ours is left time to finish. */
 export function reportFirestoreConnection(isConnected) {
   useConnectionStore.setState({ isFirestoreReachable: isConnected });
-  if (isConnected) isReconnecting = false;
-  else if (!isReconnecting) scheduleConnectionCheck();
+  if (!isConnected) scheduleReconnect(FIRST_RECONNECT_DELAY_MS);
 }
 
 function handleNetworkChange({ isConnected }) {
@@ -83,6 +95,7 @@ export function startConnectionMonitor(onReachable) {
     handleReachable = null;
     latestPingId += 1;
     clearTimeout(pingTimer);
+    clearTimeout(reconnectTimer);
     unsubscribeFromNetwork();
     appStateSubscription.remove();
   };
