@@ -9,7 +9,7 @@ import { LOCAL_ENVIRONMENT } from './environment.js';
 async function postJson(url, body, headers) {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', ...headers },
+    headers: { 'content-type': 'application/json', connection: 'close', ...headers },
     body: JSON.stringify(body),
   });
   return response.json();

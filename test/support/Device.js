@@ -1,6 +1,5 @@
 import { getCodeReference } from '@batchslate/functions/signIn/signInCodes';
 import { backend } from './backend.js';
-import { trackListenChannels } from './listenChannels.js';
 import { readSignInCode } from './testBackend.js';
 import { APP_URL } from './webApp.js';
 
@@ -22,12 +21,10 @@ export class Device {
   constructor(page) {
     this.page = page;
     this.context = page.context();
-    this.terminateChannels = trackListenChannels(page);
   }
 
-  async close() {
-    await this.context.close();
-    await this.terminateChannels();
+  close() {
+    return this.context.close();
   }
 
   /** A string `name` must match whole; pass a RegExp to match a part. */

@@ -24,7 +24,8 @@ export function readSignInCode(address) {
 
 export async function clearDatabase() {
   const url = `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(url, { method: 'DELETE' });
+  // The emulator may close a kept-alive socket just as the next request reuses it.
+  const response = await fetch(url, { method: 'DELETE', headers: { connection: 'close' } });
   if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with HTTP ${response.status}.`);
 }
 
