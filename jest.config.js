@@ -48,6 +48,7 @@ export default {
   projects: [
     defineNodeProject('unit'),
     defineNodeProject('server', {
+      setupFilesAfterEnv: ['<rootDir>/test/server/setup.js'],
       globalSetup: '<rootDir>/test/server/globalSetup.js',
       globalTeardown: '<rootDir>/test/server/globalTeardown.js',
     }),

@@ -12,13 +12,13 @@ export function useOfflinePrefetch(isEnabled) {
   useStoredDocuments('pendingRequests', params);
   const { documents: batches, isLive } = useStoredDocuments('batches', params);
   const isOnline = useIsOnline();
-  const usageRef = useRef({ readCount: 0 });
+  const progressRef = useRef({ readCount: 0, versionsByBatchId: new Map() });
 
   useEffect(() => {
     if (!isLive || !isOnline) return undefined;
     const abortController = new AbortController();
     // A failure leaves the mirror as it was, and the next change or reconnection tries again.
-    prefetchExamSets(batches, usageRef.current, abortController.signal).catch(() => {});
+    prefetchExamSets(batches, progressRef.current, abortController.signal).catch(() => {});
     return () => abortController.abort();
   }, [batches, isLive, isOnline]);
 }

@@ -3,6 +3,7 @@ import { AUTHORED_TYPES, buildAuthoredDocument } from '@batchslate/functions/dom
 import { generateBatchCode } from '@batchslate/functions/domain/batchCodes';
 import { getChildLevel } from '@batchslate/functions/domain/curriculum';
 import { addDays, getZonedDateTime } from '@batchslate/functions/domain/dates';
+import { hasRevisions } from '@batchslate/functions/domain/revisions';
 import { buildMember, getEnrollmentId } from '@batchslate/functions/domain/rosters';
 import { listInstructorIds, listResourceKeys } from '@batchslate/functions/domain/schedule';
 import { buildStaffScope } from '@batchslate/functions/domain/staffScope';
@@ -35,6 +36,7 @@ export class Dataset {
 
   addDocument(collection, fields) {
     const document = { id: randomUUID(), instituteId: this.instituteId, ...fields };
+    if (hasRevisions(collection)) document.revision = 1;
     this.entries.push({ collection, document });
     return document;
   }

@@ -12,8 +12,7 @@ import { formatCount } from '../domain/text.js';
 import { requireClashConfirmation, updateTaughtBatches } from './shared/batchWrites.js';
 import { requireUnused } from './shared/requireUnused.js';
 
-// Every command here takes this lock, so clash checks and new codes hold until the commit.
-const SCHEDULE_LOCK = 'schedule';
+// Every command here locks the batches first, so clash checks and new codes hold until the commit.
 
 async function generateUnusedCode(context) {
   const code = generateBatchCode(randomInt);
@@ -52,7 +51,7 @@ function writeBatchRecord(context, { id, stored, fields }) {
 }
 
 async function saveBatch(context, { id, base, fields, confirmedClashKeys }) {
-  await context.acquireLock(SCHEDULE_LOCK);
+  await context.lockBatches();
   const batch = { id, ...fields };
   const [stored, otherBatches, newCode] = await Promise.all([
     context.loadForEdit('batches', { id, base }),
@@ -75,7 +74,7 @@ async function saveBatch(context, { id, base, fields, confirmedClashKeys }) {
 }
 
 async function regenerateBatchCode(context, { id }) {
-  await context.acquireLock(SCHEDULE_LOCK);
+  await context.lockBatches();
   const batch = await context.getDocument('batches', id);
   const code = await generateUnusedCode(context);
   context.updateDocument('batches', id, { code });
@@ -89,7 +88,7 @@ async function regenerateBatchCode(context, { id }) {
 }
 
 async function deleteBatch(context, { id }) {
-  await context.acquireLock(SCHEDULE_LOCK);
+  await context.lockBatches();
   const [batch, roster] = await Promise.all([
     context.getDocument('batches', id),
     context.getDocument('rosters', id),
@@ -126,7 +125,7 @@ async function deleteBatch(context, { id }) {
 }
 
 async function handOverBatches(context, { fromStaffId, toStaffId, confirmedClashKeys }) {
-  await context.acquireLock(SCHEDULE_LOCK);
+  await context.lockBatches();
   const [fromStaff, toStaff] = await context.getDocuments('staff', [fromStaffId, toStaffId]);
   const batches = await listBatchesUsing(context, [fromStaffId, toStaffId].map(getInstructorKey));
   const { changedBatches, clashes } = planHandover(batches, { fromStaffId, toStaffId });

@@ -73,7 +73,7 @@ export async function requestToJoin({ firestore }, { uid, data }) {
       const context = new InstituteTransaction({ firestore, transaction, instituteId: input.instituteId });
       await context.acquireLock(`join_${hashText(uid)}`);
       const created = await createJoinRequest(context, uid, input);
-      context.flushWrites();
+      await context.flushWrites();
       return created;
     });
     await attempt.delete();

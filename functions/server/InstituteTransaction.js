@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { indexById, splitIntoChunks } from '../domain/collections.js';
 import { DomainError } from '../domain/errors.js';
 import { LIMITS } from '../domain/limits.js';
+import { hasRevisions } from '../domain/revisions.js';
 
 function createNotFoundError(collection, id) {
   return new DomainError('not-found', 'This no longer exists. It may have been deleted.', { collection, id });
@@ -20,6 +21,7 @@ export class InstituteTransaction {
     this.timestamp = Timestamp.now();
     this.now = this.timestamp.toDate();
     this.bufferedWrites = [];
+    this.revision = null;
   }
 
   getReference(collection, id) {
@@ -35,7 +37,7 @@ export class InstituteTransaction {
       if (document && document.instituteId !== this.instituteId) {
         throw createNotFoundError(collection, snapshot.id);
       }
-      return document;
+      return document?.isDeleted ? null : document;
     });
   }
 
@@ -78,29 +80,44 @@ export class InstituteTransaction {
     return [...indexById(pages.flat()).values()];
   }
 
-  /** Serializes the institute's transactions that acquire the same `lockName`. */
+  /**
+   * Serializes the institute's transactions that acquire the same `lockName`, and resolves to a
+   * number above the previous holder's. The clock keeps it rising after a backup is restored.
+   */
   async acquireLock(lockName) {
     const id = `${this.instituteId}_${lockName}`;
-    await this.findDocument('locks', id);
-    this.setDocument('locks', id, { acquiredAt: this.timestamp });
+    const previous = await this.findDocument('locks', id);
+    const revision = Math.max((previous?.revision ?? 0) + 1, this.now.getTime());
+    this.setDocument('locks', id, { revision });
+    return revision;
+  }
+
+  /** Excludes every other write to the institute's batches and rosters until the commit. */
+  async lockBatches() {
+    this.revision ??= await this.acquireLock('batches');
   }
 
   setDocument(collection, id, fields) {
     const document = { ...fields, id, instituteId: this.instituteId };
-    this.bufferedWrites.push(() => this.transaction.set(this.getReference(collection, id), document));
+    this.bufferedWrites.push({ method: 'set', collection, id, fields: document });
     return document;
   }
 
   /** Leaves `updatedAt` alone, so the change does not make an open form stale. */
   updateDocument(collection, id, fields) {
-    this.bufferedWrites.push(() => this.transaction.update(this.getReference(collection, id), fields));
+    this.bufferedWrites.push({ method: 'update', collection, id, fields });
   }
 
   deleteDocument(collection, id) {
-    this.bufferedWrites.push(() => this.transaction.delete(this.getReference(collection, id)));
+    if (hasRevisions(collection)) this.setDocument(collection, id, { isDeleted: true });
+    else this.bufferedWrites.push({ method: 'delete', collection, id });
   }
 
-  flushWrites() {
-    this.bufferedWrites.forEach((applyWrite) => applyWrite());
+  async flushWrites() {
+    if (this.bufferedWrites.some(({ collection }) => hasRevisions(collection))) await this.lockBatches();
+    for (const { method, collection, id, fields } of this.bufferedWrites) {
+      const data = hasRevisions(collection) ? { ...fields, revision: this.revision } : fields;
+      this.transaction[method](this.getReference(collection, id), data);
+    }
   }
 }

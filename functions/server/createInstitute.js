@@ -20,7 +20,7 @@ export async function createInstitute({ firestore, auth }, { institute, owner })
     const context = new CommandContext({ firestore, transaction, staff, saveId: randomUUID() });
     context.createRecord('institutes', staff.instituteId, instituteFields);
     const record = createStaffRecord(context, staff.id, ownerFields);
-    context.flushWrites();
+    await context.flushWrites();
     return record;
   });
   await syncAuthUser(auth, superAdmin);

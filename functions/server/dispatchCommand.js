@@ -38,7 +38,7 @@ async function runInTransaction({ firestore, transaction, uid, save }) {
     resultJson: JSON.stringify(result),
     expiresAt: new Date(context.now.getTime() + RECEIPT_LIFETIME_MS),
   });
-  context.flushWrites();
+  await context.flushWrites();
   return { result, postCommitTasks: context.postCommitTasks };
 }
 

@@ -126,3 +126,10 @@ test('deleting a batch takes it out of everyone’s scope', async () => {
   await runCommand(admin, 'deleteBatch', { id: batch.id });
   expect([await readScope(teacher), await readScope(assistant)]).toEqual([[], []]);
 });
+
+test('a deleted batch is not found', async () => {
+  const { admin, batch } = await storeInstitute();
+  const input = await buildEditInput('batches', batch);
+  await runCommand(admin, 'deleteBatch', { id: batch.id });
+  await expect(runCommand(admin, 'saveBatch', input)).rejects.toMatchObject({ code: 'not-found' });
+});

@@ -21,17 +21,6 @@ import { FaultProxy } from './faultProxy.js';
 import { startHeadlessApp } from './headlessApp.js';
 import { storeInstitute } from './storeInstitute.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('../support/limitedStorage.js').createLimitedStorage(),
-);
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  addEventListener: jest.fn(() => jest.fn()),
-}));
-jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove: jest.fn() }) } }));
-jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('../../app/services/crashReports.js', () => ({ reportError: jest.fn() }));
-
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 36);
 const FAULTS = ['cut before the write', 'cut during the write', 'reply lost', 'cut after the write'];
 const random = createRandom(process.env.FAULT_SEED ?? 1);

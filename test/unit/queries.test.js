@@ -1,6 +1,7 @@
 import fs from 'node:fs';
+import { hasRevisions } from '@batchslate/functions/domain/revisions';
 import { QUERIES } from '../../app/services/reads/queries.js';
-import { resolveQuery } from '../../app/services/reads/resolveQuery.js';
+import { resolveQuery, restrictToChanges } from '../../app/services/reads/resolveQuery.js';
 import { buildInstitute } from '../factories.js';
 
 const { indexes, fieldOverrides } = JSON.parse(fs.readFileSync('firestore.indexes.json', 'utf8'));
@@ -16,12 +17,13 @@ const EXPIRY_SUBQUERY = {
     ['createdAt', '<'],
   ],
 };
-const SUBQUERIES = [
-  EXPIRY_SUBQUERY,
-  ...Object.keys(QUERIES).flatMap((name) =>
-    [admin, teacher].flatMap((staff) => resolveQuery(staff, name, PARAMS)),
-  ),
-];
+const APP_SUBQUERIES = Object.keys(QUERIES).flatMap((name) =>
+  [admin, teacher].flatMap((staff) => resolveQuery(staff, name, PARAMS)),
+);
+const CHANGE_SUBQUERIES = APP_SUBQUERIES.filter(({ collection }) => hasRevisions(collection)).map(
+  (subquery) => restrictToChanges(subquery, 0),
+);
+const SUBQUERIES = [EXPIRY_SUBQUERY, ...APP_SUBQUERIES, ...CHANGE_SUBQUERIES];
 
 /** Firestore merges single-field indexes for equalities, so only a range or an order needs a composite. */
 function describeRequiredIndex({ collection, filters, orderBy }) {

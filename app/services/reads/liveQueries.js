@@ -2,19 +2,19 @@ import { hashKey } from '@tanstack/react-query';
 import { dequal } from 'dequal/lite';
 import { getCurrentStaff } from '../../stores/sessionStore';
 import { waitForNextFrame } from '../../utils/frames';
-import { listenToSubquery } from '../firebase/firestoreReads';
 import { releaseDeliveredSaves } from '../saves/confirmedSaves';
 import { QUERIES } from './queries';
 import { queryClient } from './queryClient';
+import { listenToQuery } from './queryListener';
 import { readMirroredQuery, restrictMirror, writeMirroredQuery } from './queryMirror';
-import { matchesSubqueries, mergeDocuments, resolveQuery } from './resolveQuery';
+import { matchesSubqueries, resolveQuery } from './resolveQuery';
 
 const MIRROR_DELAY_MS = 200;
 
 // Query hash → { name, params, subqueries, stop }.
 const subscriptions = new Map();
 
-/** A cache entry is `{ documents?, isPartial?, isLive?, isMirrorChecked?, error? }`. */
+/** A cache entry is `{ documents?, cursor?, isPartial?, isLive?, isMirrorChecked?, error? }`. */
 function updateCacheEntry(queryKey, fields) {
   queryClient.setQueryData(queryKey, (entry) => ({ ...entry, ...fields }));
 }
@@ -22,24 +22,21 @@ function updateCacheEntry(queryKey, fields) {
 function subscribe(name, params) {
   const queryKey = [name, params];
   const subqueries = resolveQuery(getCurrentStaff(), name, params);
-  const results = subqueries.map(() => null);
-  let unsubscribers = [];
+  let unsubscribe = null;
   let mirrorTimer = null;
   let isStopped = false;
 
-  function publishResults() {
-    if (results.includes(null)) return;
-    const documents = results.length === 1 ? results[0] : mergeDocuments(results.flat(), subqueries);
-    updateCacheEntry(queryKey, { documents, isLive: true, isPartial: false, error: null });
-    releaseDeliveredSaves(documents);
+  function publishResult(result) {
+    const isChanged = result.documents !== queryClient.getQueryData(queryKey)?.documents;
+    updateCacheEntry(queryKey, { ...result, isLive: true, isPartial: false, error: null });
+    releaseDeliveredSaves(result.documents);
+    if (!isChanged || subqueries.length === 0) return;
     clearTimeout(mirrorTimer);
-    if (subqueries.length > 0) {
-      mirrorTimer = setTimeout(() => writeMirroredQuery(name, params, { documents }), MIRROR_DELAY_MS);
-    }
+    mirrorTimer = setTimeout(() => writeMirroredQuery(name, params, result), MIRROR_DELAY_MS);
   }
 
   async function start() {
-    if (subqueries.length === 0) return publishResults();
+    if (subqueries.length === 0) return publishResult({ documents: [] });
     if (!queryClient.getQueryData(queryKey)?.documents) {
       const mirrored = await readMirroredQuery(name, params);
       if (isStopped) return;
@@ -48,22 +45,15 @@ function subscribe(name, params) {
       if (mirrored) await waitForNextFrame();
       if (isStopped) return;
     }
-    unsubscribers = subqueries.map((subquery, index) =>
-      listenToSubquery(
-        subquery,
-        (documents) => {
-          results[index] = documents;
-          publishResults();
-        },
-        (error) => updateCacheEntry(queryKey, { error, isLive: false }),
-      ),
+    unsubscribe = listenToQuery(subqueries, queryClient.getQueryData(queryKey), publishResult, (error) =>
+      updateCacheEntry(queryKey, { error, isLive: false }),
     );
   }
 
   function stop() {
     isStopped = true;
     clearTimeout(mirrorTimer);
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribe?.();
     subscriptions.delete(hashKey(queryKey));
   }
 
@@ -91,7 +81,7 @@ export async function applyAccessChange(staff) {
     const documents = queryClient
       .getQueryData([name, params])
       ?.documents?.filter((document) => matchesSubqueries(document, nextSubqueries));
-    updateCacheEntry([name, params], { documents, error: null, isLive: false });
+    updateCacheEntry([name, params], { documents, cursor: null, error: null, isLive: false });
     subscribe(name, params);
   }
   await restrictMirror(staff);

@@ -7,6 +7,7 @@ const PREDICATES_BY_OPERATOR = {
   '==': (actual, expected) => actual === expected,
   '<': (actual, expected) => actual < expected,
   '<=': (actual, expected) => actual <= expected,
+  '>': (actual, expected) => actual > expected,
   '>=': (actual, expected) => actual >= expected,
   in: (actual, expected) => expected.includes(actual),
   'array-contains': (actual, expected) => actual?.includes(expected),
@@ -51,6 +52,10 @@ export function resolveQuery(staff, name, params) {
   return filterSets
     .flatMap(splitListFilter)
     .map((filterSet) => ({ collection, filters: filterSet, orderBy, limit: params.limit }));
+}
+
+export function restrictToChanges(subquery, revision) {
+  return { ...subquery, filters: [...subquery.filters, ['revision', '>', revision]] };
 }
 
 export function matchesSubqueries(document, subqueries) {
