@@ -4,6 +4,9 @@ import { convertTimestampToDate, getZonedDateTime } from '@batchslate/functions/
 
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
+// An export formats the same few dates for thousands of rows.
+const textsByDate = new Map();
+
 export function formatDayName(day) {
   return DAY_NAMES[day - 1];
 }
@@ -14,7 +17,8 @@ export function formatShortDayName(day) {
 
 /** `parseISO` reads YYYY-MM-DD as local midnight, so the day does not shift in any time zone. */
 export function formatDate(date) {
-  return format(parseISO(date), 'd MMM yyyy');
+  if (!textsByDate.has(date)) textsByDate.set(date, format(parseISO(date), 'd MMM yyyy'));
+  return textsByDate.get(date);
 }
 
 export function formatShortDate(date) {

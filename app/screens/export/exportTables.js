@@ -11,17 +11,11 @@ function getBatchName({ batchesById }, batchId) {
   return batchesById.get(batchId)?.name ?? 'Deleted batch';
 }
 
-function listStudentRows({ name, phone, guardianPhone, batchIds, createdAt }, { batchesById, timeZone }) {
+function listStudentRows({ name, phone, guardianPhone, batchIds, addedOn }, { batchesById }) {
   return [
     {
       sortKey: name,
-      cells: [
-        name,
-        phone,
-        guardianPhone,
-        formatNames(batchIds, batchesById),
-        formatTimestampDate(createdAt, timeZone),
-      ],
+      cells: [name, phone, guardianPhone, formatNames(batchIds, batchesById), formatDate(addedOn)],
     },
   ];
 }
@@ -87,7 +81,7 @@ function listCourseRows({ title, status, startDate, enrollDeadline, details, fac
   ];
 }
 
-/** Each key is also the name of the table's query. */
+/** Except for `students`, each key is also the name of the table's query. */
 export const EXPORT_TABLES = {
   students: {
     label: 'Students',

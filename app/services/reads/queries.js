@@ -42,7 +42,11 @@ export const QUERIES = {
     scope: BATCH_LIST_SCOPE,
     filters: [{ field: 'id', param: 'studentId' }],
   },
-  students: { collection: 'students', permission: 'exportData' },
+  studentsWithoutBatch: {
+    collection: 'students',
+    permission: 'exportData',
+    filters: [{ field: 'batchIds', value: [] }],
+  },
 
   pendingRequests: {
     collection: 'joinRequests',

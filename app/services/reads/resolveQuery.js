@@ -1,10 +1,12 @@
+import { dequal } from 'dequal/lite';
 import { compareValues, indexById, splitIntoChunks } from '@batchslate/functions/domain/collections';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { canAccessBatch, hasPermission } from '@batchslate/functions/domain/permissions';
 import { QUERIES } from './queries';
 
+const LIST_OPERATORS = ['in', 'array-contains-any'];
 const PREDICATES_BY_OPERATOR = {
-  '==': (actual, expected) => actual === expected,
+  '==': dequal,
   '<': (actual, expected) => actual < expected,
   '<=': (actual, expected) => actual <= expected,
   '>': (actual, expected) => actual > expected,
@@ -16,7 +18,7 @@ const PREDICATES_BY_OPERATOR = {
 
 /** Splits the one list-valued filter, if any, into chunks that Firestore accepts. */
 function splitListFilter(filters) {
-  const listFilter = filters.find(([, , value]) => Array.isArray(value));
+  const listFilter = filters.find(([, operator]) => LIST_OPERATORS.includes(operator));
   if (!listFilter) return [filters];
   const [field, operator, values] = listFilter;
   const otherFilters = filters.filter((filter) => filter !== listFilter);

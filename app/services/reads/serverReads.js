@@ -2,7 +2,9 @@ import { getCurrentStaff } from '../../stores/sessionStore';
 import { countSubquery, fetchSubquery } from '../firebase/firestoreReads';
 import { mergeDocuments, resolveQuery } from './resolveQuery';
 
-const PAGE_SIZE = 1000;
+// Pages double, so that progress shows early and a long table still takes few round trips.
+const FIRST_PAGE_SIZE = 500;
+const MAX_PAGE_SIZE = 8000;
 
 export async function fetchDocuments(name, params = {}) {
   const subqueries = resolveQuery(getCurrentStaff(), name, params);
@@ -18,10 +20,12 @@ export async function countDocuments(name, params = {}) {
 /** Passes each page of an unordered query to `handlePage`, so that no result is held whole. */
 export async function fetchPages(name, params, handlePage) {
   for (const subquery of resolveQuery(getCurrentStaff(), name, params)) {
-    let page = [];
-    do {
-      page = await fetchSubquery(subquery, { size: PAGE_SIZE, afterId: page.at(-1)?.id });
-      handlePage(page);
-    } while (page.length === PAGE_SIZE);
+    let afterId = null;
+    for (let size = FIRST_PAGE_SIZE; ; size = Math.min(size * 2, MAX_PAGE_SIZE)) {
+      const documents = await fetchSubquery(subquery, { size, afterId });
+      handlePage(documents);
+      if (documents.length < size) break;
+      afterId = documents.at(-1).id;
+    }
   }
 }
