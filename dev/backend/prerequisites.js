@@ -17,12 +17,9 @@ export async function isPortFree(host, port) {
   return true;
 }
 
-export async function requireFreePorts(host, ports) {
-  for (const [name, port] of Object.entries(ports)) {
-    if (!(await isPortFree(host, port))) {
-      throw new Error(
-        `Port ${port} (${name}) is in use. Stop the program on it, or set BATCHSLATE_PORT to the first of ten free ports.`,
-      );
-    }
-  }
+export async function requireFreePort(host, port, serviceName) {
+  if (await isPortFree(host, port)) return;
+  throw new Error(
+    `Port ${port} (${serviceName}) is in use. Stop the program on it, or set BATCHSLATE_PORT to the first of ten free ports.`,
+  );
 }

@@ -4,6 +4,7 @@ import { ROLE_LABELS } from '@batchslate/functions/domain/permissions';
 import { connectToBackend } from '../backend/backendClient.js';
 import { LOCAL_DIRECTORY } from '../backend/environment.js';
 import { startProcess } from '../backend/processes.js';
+import { requireFreePort } from '../backend/prerequisites.js';
 import { startBackend } from '../backend/startBackend.js';
 import { DEMO_LOGINS, seedDemoInstitutes } from '../demo/demoInstitutes.js';
 import { DEFAULT_APP_PORT, getPorts, LOOPBACK_HOST } from '../ports.js';
@@ -29,8 +30,10 @@ await runCli(async () => {
   const stopSignal = waitForStopSignal();
 
   console.log('Starting the Firebase emulators…');
+  const host = options.lan ? '0.0.0.0' : LOOPBACK_HOST;
+  await requireFreePort(host, ports.app, 'app');
   const backend = await startBackend({
-    host: options.lan ? '0.0.0.0' : LOOPBACK_HOST,
+    host,
     ports,
     dataDirectory: path.join(LOCAL_DIRECTORY, 'data'),
     onMail: printMail,

@@ -29,11 +29,15 @@ export async function clearDatabase() {
   if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with HTTP ${response.status}.`);
 }
 
-/** Starts the backend unless `npm run test:backend` already has; returns a function that stops it. */
-export async function ensureTestBackend() {
-  if (!(await isPortFree(LOOPBACK_HOST, TEST_PORTS.smtp))) return async () => {};
+/** Returns a function that stops the backend. */
+export async function startTestBackend() {
   fs.rmSync(MAIL_DIRECTORY, { recursive: true, force: true });
   fs.mkdirSync(MAIL_DIRECTORY, { recursive: true });
   const backend = await startBackend({ ports: TEST_PORTS, onMail: storeMail });
   return backend.stop;
+}
+
+/** Like `startTestBackend`, but reuses the backend of `npm run test:backend` if that is running. */
+export async function ensureTestBackend() {
+  return (await isPortFree(LOOPBACK_HOST, TEST_PORTS.smtp)) ? startTestBackend() : async () => {};
 }

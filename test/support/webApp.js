@@ -7,7 +7,7 @@ import sirv from 'sirv';
 import which from 'which';
 import { LOCAL_DIRECTORY, LOCAL_ENVIRONMENT, ROOT_DIRECTORY } from '../../dev/backend/environment.js';
 import { LOOPBACK_HOST } from '../../dev/ports.js';
-import { ensureTestBackend, TEST_PORTS } from './testBackend.js';
+import { TEST_PORTS } from './testBackend.js';
 
 export const APP_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.app}`;
 export const WEB_EXPORT_DIRECTORY = path.join(LOCAL_DIRECTORY, `web-${TEST_PORTS.app}`);
@@ -30,18 +30,12 @@ export function runExpo(args, { projectDirectory = ROOT_DIRECTORY, env } = {}) {
   });
 }
 
-/** Serves an optimized export of the dev entry beside the emulators; returns a function that stops both. */
-export async function startWebApp() {
-  const [stopBackend] = await Promise.all([
-    ensureTestBackend(),
-    runExpo(['export', '--platform=web', `--output-dir=${WEB_EXPORT_DIRECTORY}`], {
-      projectDirectory: path.join(ROOT_DIRECTORY, 'dev'),
-    }),
-  ]);
+/** Serves an optimized export of the dev entry; returns a function that stops the server. */
+export async function serveWebExport() {
+  await runExpo(['export', '--platform=web', `--output-dir=${WEB_EXPORT_DIRECTORY}`], {
+    projectDirectory: path.join(ROOT_DIRECTORY, 'dev'),
+  });
   const server = http.createServer(sirv(WEB_EXPORT_DIRECTORY, { single: true, etag: true }));
   await once(server.listen(TEST_PORTS.app, LOOPBACK_HOST), 'listening');
-  return async () => {
-    server.close();
-    await stopBackend();
-  };
+  return () => server.close();
 }
