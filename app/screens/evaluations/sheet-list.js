@@ -12,6 +12,7 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument } from '../../hooks/useDocuments';
+import { useRoster } from '../../hooks/useRoster';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useDraftStore } from '../../stores/draftStore';
@@ -109,7 +110,7 @@ function SheetList({ batch, roster }) {
 
 export function SheetListScreen({ batchId }) {
   const batch = useDocument('batches', {}, batchId);
-  const roster = useDocument('roster', { batchId }, batchId);
+  const roster = useRoster(batchId);
   return (
     <ScreenGate title="Evaluations" queries={[batch, roster]}>
       <SheetList batch={batch.document} roster={roster.document} />

@@ -4,6 +4,7 @@ import { listMembers } from '@batchslate/functions/domain/rosters';
 import { buildExamSheet, buildGeneralSheet, listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { useRoster } from '../../hooks/useRoster';
 import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';
@@ -73,7 +74,7 @@ function Sheet({ sheet, batch, roster, evaluations }) {
 
 export function SheetScreen({ batchId, examSetId, date }) {
   const batch = useDocument('batches', {}, batchId);
-  const roster = useDocument('roster', { batchId }, batchId);
+  const roster = useRoster(batchId);
   const examSet = useDocument('batchExamSets', { batchId }, examSetId);
   const evaluations = useDocuments(...getSheetQuery({ batchId, examSetId, date }));
   const sheet = useMemo(

@@ -12,6 +12,7 @@ import { Screen, Toolbar } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { LAYOUT } from '../../constants/theme';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { useRoster } from '../../hooks/useRoster';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { formatShortDate } from '../../utils/formatDates';
 import { ResultsMatrix } from './ResultsMatrix';
@@ -73,7 +74,7 @@ export function BatchResultsScreen({ batchId }) {
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const [showsOnlyFlagged, setShowsOnlyFlagged] = useState(false);
   const batch = useDocument('batches', {}, batchId);
-  const roster = useDocument('roster', { batchId }, batchId);
+  const roster = useRoster(batchId);
   const examSets = useDocuments('batchExamSets', { batchId });
   const evaluations = useDocuments('batchEvaluations', { batchId, ...range });
 

@@ -4,7 +4,7 @@ import { listEnrolledMembers } from '@batchslate/functions/domain/rosters';
 import { ActionDialog, ActionMenu } from '../../components/ActionMenu';
 import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
-import { useDocuments } from '../../hooks/useDocuments';
+import { useRoster } from '../../hooks/useRoster';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useSearch } from '../../hooks/useSearch';
 import { useOfflineReason } from '../../hooks/useSession';
@@ -17,8 +17,8 @@ import { useRemoveAction } from './useRemoveAction';
 export function RosterList({ batch, children }) {
   const batchId = batch.id;
   // A batch that has not synced yet has no code and no roster.
-  const roster = useDocuments('roster', batch.code ? { batchId } : null);
-  const members = useMemo(() => listEnrolledMembers(roster.documents[0]?.members ?? {}), [roster.documents]);
+  const roster = useRoster(batch.code ? batchId : null);
+  const members = useMemo(() => listEnrolledMembers(roster.document?.members ?? {}), [roster.document]);
   const search = useSearch(members, getStudentSearchText);
   const createRemoveAction = useRemoveAction();
   const createRouteAction = useRouteAction();
