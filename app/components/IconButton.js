@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, TONES } from '../constants/colors';
 import { LAYOUT, RADIUS, SIZE } from '../constants/theme';
+import { getColorStyle } from '../utils/colorStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -15,7 +16,12 @@ export function IconButton({ icon, variant = 'plain', ...props }) {
   return (
     <Touchable
       {...props}
-      style={[LAYOUT.center, styles.button, { backgroundColor }, props.disabled && styles.disabled]}
+      style={[
+        LAYOUT.center,
+        styles.button,
+        backgroundColor && getColorStyle('backgroundColor', backgroundColor),
+        props.disabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} color={color} />
     </Touchable>

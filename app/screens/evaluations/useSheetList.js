@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { removeDuplicates } from '@batchslate/functions/domain/collections';
 import { buildExamSheet, buildGeneralSheet, sortSheetsByDate } from '@batchslate/functions/domain/sheets';
@@ -12,16 +12,23 @@ import { useOutboxStore } from '../../stores/outboxStore';
 
 const GENERAL_PAGE_SIZE = 10;
 
-/** A list under an open grid waits to be shown again before it spends reads. */
 export function useSheetSummary(name, params, version) {
   const { data } = useQuery({
     queryKey: [name, params, version],
     queryFn: () => loadSheetSummary(name, params, version),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
     retry: 3,
   });
   return data ?? null;
+}
+
+/** Identifies the batch's latest save. Under an open grid it holds still, so that no reads are spent. */
+function useSummaryVersion(batchId) {
+  const latest = useStoredDocuments('latestEvaluations', { batchId, limit: 1 });
+  const liveVersion = useIsOnline() && latest.isLive ? (latest.documents[0]?.saveId ?? 'empty') : null;
+  const [version, setVersion] = useState(liveVersion);
+  useFocusEffect(useCallback(() => setVersion(liveVersion), [liveVersion]));
+  return version;
 }
 
 function listGeneralDates(unsentItems, batchId) {
@@ -33,8 +40,7 @@ function listGeneralDates(unsentItems, batchId) {
 /** Returns a batch's `sheets`, newest first, including general ones that exist only on this phone. */
 export function useSheetList(batchId) {
   const examSets = useDocuments('batchExamSets', { batchId });
-  const latest = useStoredDocuments('latestEvaluations', { batchId, limit: 1 });
-  const version = useIsOnline() && latest.isLive ? (latest.documents[0]?.saveId ?? 'empty') : null;
+  const version = useSummaryVersion(batchId);
 
   const [dateCount, setDateCount] = useState(GENERAL_PAGE_SIZE);
   const storedDates = useSheetSummary('generalSheetDates', { batchId, dateCount }, version) ?? [];
