@@ -8,7 +8,7 @@ import { Chip } from './Chip';
 export function DayChips({ selectedDays, role, onPressDay }) {
   const { weekStartsOn } = useInstitute();
   return (
-    <View style={LAYOUT.wrap}>
+    <View style={[LAYOUT.wrap, styles.row]}>
       {listWeekdaysFrom(weekStartsOn).map((day) => (
         <Chip
           key={day}
@@ -24,4 +24,8 @@ export function DayChips({ selectedDays, role, onPressDay }) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  // The widest gap at which the week fits one line of a 360-point phone.
+  row: { columnGap: 3 },
+  chip: { flexGrow: 1, maxWidth: '25%', paddingHorizontal: SPACING.xs },
+});

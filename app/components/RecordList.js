@@ -50,7 +50,6 @@ export function RecordList({
     <View style={LAYOUT.fill}>
       <VirtualList
         data={unreadyQuery && unreadyQuery.status !== 'unavailable' ? [] : items}
-
         renderItem={({ item, index }) => (
           <FadeIn index={isOpening ? index : Infinity} style={LIST_STYLES.cell}>
             {renderItem(item)}
@@ -62,7 +61,6 @@ export function RecordList({
           <View style={[LIST_STYLES.cell, addAction && LIST_STYLES.addButtonSpace]}>{footer}</View>
         }
         contentContainerStyle={LIST_STYLES.content}
-
         onEndReached={onEndReached}
         tabIndex={0}
       />

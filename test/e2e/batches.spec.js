@@ -192,6 +192,7 @@ test('the week grid puts overlapping classes side by side', async ({ openApp }) 
   const first = await device.findButton('Physics A, Monday 16:00–17:30, clash').boundingBox();
   const second = await device.findButton('English Evening, Monday 17:00–18:00, clash').boundingBox();
   expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
+  await expect(device.findText('Swipe sideways')).toBeVisible();
   await device.expectAccessible('TimetableWeek');
 });
 

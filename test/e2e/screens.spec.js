@@ -2,22 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { hasPermission } from '@batchslate/functions/domain/permissions';
 import { Dataset } from '../../dev/demo/Dataset.js';
 import { ALL_ROUTES, buildPath, buildRouteTour } from '../support/routeTour.js';
+import { scaleText } from './accessibility.js';
 import { expect, test } from './fixtures.js';
 
 const TOUR_TIMEOUT_MS = 600000;
 
-for (const [login, width] of [
-  ['owner', 390],
-  ['admin', 320],
-  ['teacher', 1024],
-  ['assistant', 390],
+for (const [login, width, textScale] of [
+  ['owner', 390, 1],
+  ['owner', 360, 1.4],
+  ['admin', 320, 1],
+  ['teacher', 1024, 1],
+  ['assistant', 390, 1],
 ]) {
-  test(`every screen loads for the ${login} at ${width} wide, or refuses the role`, async ({ openApp }) => {
+  test(`every screen loads for the ${login} at ${width} wide and ${textScale}× text, or refuses the role`, async ({
+    openApp,
+  }) => {
     test.setTimeout(TOUR_TIMEOUT_MS);
     const { dataset, staff, stops } = buildRouteTour(`${randomUUID()}.example.com`);
     const device = await openApp(dataset, staff[login], '/', {
-      viewport: { width, height: width < 390 ? 640 : 844 },
+      viewport: { width, height: width < 360 ? 640 : 844 },
     });
+
+    await scaleText(device.page, textScale);
 
     for (const [routeName, { permission }] of Object.entries(ALL_ROUTES)) {
       const [params, loadedText] = stops[routeName];
@@ -26,7 +32,7 @@ for (const [login, width] of [
       await expect
         .soft(device.findText(isAllowed ? loadedText : 'Your role cannot open this'), routeName)
         .toBeVisible();
-      if (isAllowed) await device.expectAccessible(`${login}/${routeName}`);
+      if (isAllowed) await device.expectAccessible(`${login}-${width}/${routeName}`);
     }
   });
 }

@@ -66,3 +66,13 @@ test('deactivation signs the open app out and clears its saved data', async ({ o
   await expect(device.findText('Not authorized for this institute')).toBeVisible();
   await expect.poll(() => device.readStorage()).not.toContain(students[0].name);
 });
+
+test('a sign-in that stalls after the code can be started again', async ({ openApp }) => {
+  const { dataset, admin } = buildInstitute();
+  const device = await openApp(dataset);
+  await device.context.route(/Firestore/, (route) => route.abort());
+  await device.requestCode(admin.email);
+  await device.enterMailedCode(admin.email);
+  await device.tapButton('Start again');
+  await expect(device.findField('E-mail')).toHaveValue(admin.email);
+});

@@ -107,9 +107,7 @@ export const ScoreGrid = memo(function SheetScoreGrid({
         ref={listRef}
         drawDistance={DRAW_DISTANCE}
         data={visibleMembers}
-
         keyboardShouldPersistTaps="always"
-
         ListHeaderComponent={
           <View style={LAYOUT.page}>
             <SheetTabs value="scores" onChange={onChangeView} />

@@ -15,6 +15,7 @@ import { useDocument } from '../../hooks/useDocuments';
 import { useRoster } from '../../hooks/useRoster';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
+import { useIsOnline } from '../../hooks/useSession';
 import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { formatDate } from '../../utils/formatDates';
@@ -31,6 +32,7 @@ function SheetRow({ sheet, roster, version }) {
   );
   const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet.id) in draftsByKey);
   const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet.id).length > 0);
+  const unknownLabel = useIsOnline() ? 'Loading…' : 'Progress not loaded';
   const total = Math.max(enteredCount, listExpectedMembers(Object.values(roster.members), sheet.date).length);
   return (
     <ListRow
@@ -45,7 +47,7 @@ function SheetRow({ sheet, roster, version }) {
       <Meter
         value={enteredCount}
         total={total}
-        label={enteredCount === null ? 'Progress not loaded' : `${enteredCount} of ${total} entered`}
+        label={enteredCount === null ? unknownLabel : `${enteredCount} of ${total} entered`}
       />
     </ListRow>
   );

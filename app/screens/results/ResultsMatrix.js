@@ -76,7 +76,6 @@ export function ResultsMatrix({ sheets, students }) {
           </View>
           <VirtualList
             data={students}
-
             renderItem={renderStudent}
 
             nestedScrollEnabled

@@ -87,12 +87,17 @@ function CodeStep({ signIn }) {
   );
 }
 
-function OpeningStep() {
-  return <ActivityIndicator aria-label="Signing in" size="large" color={COLORS.textInverse} />;
+function OpeningStep({ signIn }) {
+  return (
+    <>
+      <ActivityIndicator aria-label="Signing in" size="large" color={COLORS.textInverse} />
+      {!signIn.isBusy && <TextLink label="Start again" onPress={signIn.changeEmail} />}
+    </>
+  );
 }
 
 function InstituteStep({ signIn }) {
-  if (signIn.isBusy) return <OpeningStep />;
+  if (signIn.isBusy) return <OpeningStep signIn={signIn} />;
   return (
     <>
       <StepHeading title="Choose your institute" detail="To switch later, sign out and sign in again." />

@@ -7,6 +7,7 @@ import {
 } from '@batchslate/functions/domain/schedule';
 import { MutedText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { StateMessage } from '../../components/StateMessage';
 import { COLORS } from '../../constants/colors';
@@ -63,6 +64,8 @@ export function WeekGrid({ meetings, onPressSlot }) {
   const hours = listHours(meetings);
   const getWidth = ({ laneCount }) =>
     Math.max(Math.max(1, laneCount) * LANE_WIDTH, (viewportWidth - SIZE.field) / columns.length);
+  const gridWidth = columns.reduce((total, column) => total + getWidth(column), SIZE.field);
+  const isOverflowing = viewportWidth > 0 && gridWidth > viewportWidth + 1;
   return (
     <Panel style={styles.panel} onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}>
       <Animated.ScrollView {...scrollProps}>
@@ -104,12 +107,19 @@ export function WeekGrid({ meetings, onPressSlot }) {
           </ScrollView>
         </View>
       </Animated.ScrollView>
+      {isOverflowing && (
+        <View style={[LAYOUT.row, LAYOUT.center, styles.hint]}>
+          <Icon name="swap-horizontal" size="small" />
+          <MutedText style={LAYOUT.shrink}>Swipe sideways for the whole week</MutedText>
+        </View>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, margin: SPACING.lg, padding: 0, overflow: 'hidden' },
+  panel: { flex: 1, margin: SPACING.lg, padding: 0, gap: 0, overflow: 'hidden' },
+  hint: { padding: SPACING.sm, borderTopWidth: 1, borderColor: COLORS.border },
   row: { flexDirection: 'row' },
   axis: { width: SIZE.field, backgroundColor: COLORS.surface },
   dayLabel: { paddingVertical: SPACING.sm },
