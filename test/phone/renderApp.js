@@ -15,6 +15,11 @@ jest.mock('../../app/services/firebase/reconnectFirestore', () => require('./fak
 // A cache eviction timer would keep Jest from exiting.
 queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity } });
 
+// The whole app runs on real timers, so its animations and listeners update outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   await signOut();
