@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { dequal } from 'dequal/lite';
 import { useCallback, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { listFieldChanges } from '@batchslate/functions/domain/fieldChanges';
+import { Keyboard } from 'react-native';
+import { listFieldChanges, mergeEdits } from '@batchslate/functions/domain/fieldChanges';
 import { removeFiles } from '../services/media';
 import { buildOrigin, getDraftKey, loadFormState } from '../services/saves/formState';
 import { discardSaves } from '../services/saves/outbox';
@@ -18,6 +18,10 @@ import { useOfflineReason } from './useSession';
 function buildLabel(noun, values) {
   const name = (values.name ?? values.title ?? values.question ?? '').trim();
   return name ? `${noun}: ${name}` : noun;
+}
+
+function hasEdits(origin, values) {
+  return listFieldChanges(origin.baseValues, values).length > 0;
 }
 
 /**
@@ -47,17 +51,20 @@ export function useRecordForm({
   const [initialState] = useState(() => loadFormState({ route, record, defaults }));
   const [origin, setOrigin] = useState(initialState.origin);
   const [rejection, setRejection] = useState(initialState.rejection);
-  const [hasChanges, setHasChanges] = useState(!dequal(initialState.values, origin.baseValues));
+  const [hasChanges, setHasChanges] = useState(hasEdits(origin, initialState.values));
+  // From the hand-off of a save until its answer, the form takes no input and has nothing to discard.
+  const [isSending, setIsSending] = useState(false);
   const methods = useForm({ defaultValues: initialState.values, resolver: zodResolver(schema) });
   const { subscribe, setError, getValues, reset, handleSubmit } = methods;
   const offlineReason = useOfflineReason();
-  const action = useAction((message, error) =>
-    setRejection({ code: error.code, message, details: error.details }),
-  );
+  const action = useAction((message, error) => {
+    setRejection({ code: error.code, message, details: error.details });
+    if (!navigation.isFocused()) showErrorToast(`${noun} not saved. ${message}`);
+  });
 
   const keepDraft = useCallback(
     (values, draftOrigin) => {
-      const isChanged = !dequal(values, draftOrigin.baseValues);
+      const isChanged = hasEdits(draftOrigin, values);
       setHasChanges(isChanged);
       if (!isChanged) return removeDraft(draftKey);
       const draft = { label: buildLabel(noun, values), route, data: { origin: draftOrigin, values } };
@@ -80,7 +87,7 @@ export function useRecordForm({
   const listChangedFiles = (values, otherValues) =>
     fileField && values[fileField] !== otherValues[fileField] ? [values[fileField]] : [];
 
-  const liftLeaveGuard = useLeaveGuard(hasChanges, () => {
+  const liftLeaveGuard = useLeaveGuard(hasChanges && !isSending, () => {
     removeDraft(draftKey);
     discardSaves(listRejectedRecordSaves(origin.id));
     // After a lost reply the record may already use the new file.
@@ -90,8 +97,10 @@ export function useRecordForm({
   async function saveFields(fields) {
     const { id, base, baseValues } = origin;
     const values = { ...getValues() };
-    const save = (inputOverrides) =>
-      submitRecordSave(
+    function save(inputOverrides) {
+      Keyboard.dismiss();
+      setIsSending(true);
+      return submitRecordSave(
         {
           name: saveName,
           input: { id, base, fields, ...inputOverrides },
@@ -102,11 +111,13 @@ export function useRecordForm({
           obsoleteFileKeys: listChangedFiles(baseValues, inputOverrides?.fields ?? fields),
         },
         () => removeDraft(draftKey),
-      );
+      ).finally(() => setIsSending(false));
+    }
 
     setRejection(null);
     const result = await (wrapSave ? wrapSave(fields, save, id) : save());
     if (!result) return;
+    removeDraft(draftKey);
     showSuccessToast(result.isWaiting ? 'Kept on this phone. It will sync by itself.' : successMessage);
     liftLeaveGuard();
     if (!navigation.isFocused()) return;
@@ -117,16 +128,15 @@ export function useRecordForm({
   /** Moves the form to the record's current version, with or without this person's edits on top. */
   function reloadRecord({ shouldKeepEdits }) {
     const nextOrigin = buildOrigin(record, defaults);
-    const edits = shouldKeepEdits ? listFieldChanges(origin.baseValues, getValues()) : [];
-    const values = {
-      ...nextOrigin.baseValues,
-      ...Object.fromEntries(edits.map(({ field, to }) => [field, to])),
-    };
+    const latest = nextOrigin.baseValues;
+    const values = shouldKeepEdits
+      ? mergeEdits({ base: origin.baseValues, edited: getValues(), latest })
+      : latest;
     reset(values);
     setOrigin(nextOrigin);
     setRejection(null);
     keepDraft(values, nextOrigin);
-    if (dequal(values, nextOrigin.baseValues)) discardSaves(listRejectedRecordSaves(origin.id));
+    if (!hasEdits(nextOrigin, values)) discardSaves(listRejectedRecordSaves(origin.id));
   }
 
   return {
@@ -136,6 +146,7 @@ export function useRecordForm({
     rejection,
     isRestored: Boolean(initialState.isRestored),
     isSubmitting: action.isRunning,
+    isSending,
     disabledReason: SAVE_TYPES[saveName]?.isQueued ? null : offlineReason,
     submit: () => action.run(handleSubmit(saveFields)),
     reloadRecord,

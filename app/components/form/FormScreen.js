@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { KeyboardAwareScrollView } from '../keyboard';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@batchslate/functions/domain/text';
+import { COLORS } from '../../constants/colors';
 import { LAYOUT, SIZE } from '../../constants/theme';
 import { usePictureUploadStore } from '../../stores/uploadStore';
 import { ActionMenu } from '../ActionMenu';
 import { ButtonRow } from '../ButtonRow';
+import { KeyboardAwareScrollView } from '../keyboard';
 import { LabelButton } from '../LabelButton';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
@@ -92,7 +94,10 @@ export function FormScreen({
           )}
           {children}
         </KeyboardAwareScrollView>
+        {form.isSending && <View style={[StyleSheet.absoluteFill, styles.cover]} />}
       </Screen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ cover: { backgroundColor: COLORS.background, opacity: 0.5 } });
