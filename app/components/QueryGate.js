@@ -6,6 +6,10 @@ const MESSAGES_BY_STATUS = {
     icon: 'cloud-offline-outline',
     message: 'This is not saved on this phone yet. It will load when you are back online.',
   },
+  rejected: {
+    icon: 'alert-circle-outline',
+    message: 'This is still only on this phone. Tap the red line above to fix it.',
+  },
   missing: { icon: 'help-circle-outline', message: 'This has been deleted, or is not in your batches.' },
 };
 

@@ -12,11 +12,13 @@ export function SyncBanner({ hidesUnsentSaves, style }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const notice = useSessionStore((state) => state.notice);
-  const waitingCount = useOutboxStore(({ saves }) => (hidesUnsentSaves || isOnline ? 0 : saves.length));
+  const waitingCount = useOutboxStore(({ saves, isAnswerLate }) =>
+    hidesUnsentSaves || (isOnline && !isAnswerLate) ? 0 : saves.length,
+  );
   const rejectedCount = useOutboxStore(({ saves }) =>
     hidesUnsentSaves ? 0 : saves.filter((save) => save.rejection).length,
   );
-  if (isOnline && !notice && rejectedCount === 0) return null;
+  if (isOnline && !notice && rejectedCount + waitingCount === 0) return null;
 
   const openUnsentSaves = () => navigation.navigate('UnsentWork');
   return (

@@ -7,12 +7,12 @@ import { Notice } from './Notice';
 function renderToast({ type, text1, isVisible }) {
   return (
     isVisible && (
-      <Notice tone={type} title={text1} style={[styles.toast, type === 'success' && styles.narrow]} />
+      <Notice tone={type} title={text1} style={[styles.toast, type !== 'error' && styles.narrow]} />
     )
   );
 }
 
-const TOAST_CONFIG = { success: renderToast, error: renderToast };
+const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 export function ToastHost() {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.lg} />;

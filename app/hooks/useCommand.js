@@ -1,6 +1,6 @@
 import { runCommand } from '../services/saves/runCommand';
 import { requestConfirmation } from '../stores/confirmationStore';
-import { showSuccessToast } from '../utils/toasts';
+import { showSuccessToast, showWaitFor } from '../utils/toasts';
 import { useAction } from './useAction';
 import { useOfflineReason } from './useSession';
 
@@ -11,7 +11,7 @@ export function useCommand(name) {
 
   async function run(input, { confirmation, successMessage, obsoleteFileKeys } = {}) {
     if (confirmation && !(await requestConfirmation(confirmation))) return false;
-    const result = await action.run(() => runCommand(name, input, { obsoleteFileKeys }));
+    const result = await action.run(() => showWaitFor(runCommand(name, input, { obsoleteFileKeys })));
     if (result && successMessage) showSuccessToast(successMessage);
     return Boolean(result);
   }

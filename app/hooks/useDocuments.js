@@ -60,9 +60,14 @@ export function useDocuments(name, params = {}) {
   return { ...query, documents };
 }
 
-/** Picks the document `id` from a query. `status` is "missing" once it is known not to exist. */
-export function useDocument(name, params, id) {
-  const query = useDocuments(name, id ? params : null);
+/**
+ * Picks the document `id` from `query`. Without it, `status` is "rejected" if the server refused
+ * the save that creates it, and "missing" once it is known not to exist.
+ */
+export function usePickedDocument(query, id) {
+  const isRejected = useOutboxStore(({ saves }) =>
+    saves.some(({ rejection, input }) => rejection && input.id === id && !input.base),
+  );
   const isOnline = useConnectionStore(selectIsOnline);
   const document = useMemo(
     () => query.documents.find((candidate) => candidate.id === id),
@@ -70,9 +75,14 @@ export function useDocument(name, params, id) {
   );
   if (document || !id) return { ...query, document, status: 'ready' };
   if (query.status !== 'ready') return query;
+  if (isRejected) return { ...query, status: 'rejected' };
   // An outdated mirror does not prove that the document is gone.
   if (query.isLive) return { ...query, status: 'missing' };
   return { ...query, status: isOnline ? 'loading' : 'unavailable' };
+}
+
+export function useDocument(name, params, id) {
+  return usePickedDocument(useDocuments(name, id ? params : null), id);
 }
 
 /** Reads an ordered query live. `loadMore` doubles the limit, which keeps the total reads linear. */

@@ -7,4 +7,6 @@ export const useOutboxStore = create(() => ({
   confirmedSaves: [],
   // Sent without an answer so far, so it may still be stored and cannot be discarded.
   inFlightSaveId: null,
+  // The save in flight has had no answer for ANSWER_TIMEOUT_MS.
+  isAnswerLate: false,
 }));

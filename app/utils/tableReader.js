@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { DomainError } from '@batchslate/functions/domain/errors';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { findSizeError } from '@batchslate/functions/domain/media';
-import { collapseWhitespace, formatNumber } from '@batchslate/functions/domain/text';
+import { collapseWhitespace, formatNumber, normalizeDigits } from '@batchslate/functions/domain/text';
 import { unescapeFormula } from './formulaEscaping.js';
 import { findHeaderIndex } from './tableColumns.js';
 
@@ -30,8 +30,16 @@ export function decodeTableFile(bytes) {
   }
 }
 
+/** In a bare list of names, an occasional comma is part of a name: "Md. Rahim, Jr". */
+function isNameList(text) {
+  const lines = text.split('\n', SAMPLE_ROW_COUNT).filter(Boolean);
+  const hasOnlyWords = !/[\d;|"]/.test(normalizeDigits(lines.join('')));
+  return hasOnlyWords && lines.filter((line) => line.includes(',')).length < lines.length / 2;
+}
+
 /** Papa Parse's own guess needs equal rows, which a title above the header breaks. */
 function chooseDelimiter(text) {
+  if (isNameList(text)) return '\t';
   const splitRowCounts = DELIMITERS.map(
     (delimiter) =>
       Papa.parse(text, { delimiter, preview: SAMPLE_ROW_COUNT }).data.filter((cells) => cells.length > 1)

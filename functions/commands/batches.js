@@ -1,10 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { generateBatchCode } from '../domain/batchCodes.js';
 import { indexById } from '../domain/collections.js';
-import { createFieldError, DomainError } from '../domain/errors.js';
+import { DomainError } from '../domain/errors.js';
 import { listFieldChanges, pickFields } from '../domain/fieldChanges.js';
 import { planHandover } from '../domain/handover.js';
-import { findClashes, getInstructorKey, listInstructorIds, listResourceKeys } from '../domain/schedule.js';
+import { requireSeatsForRoster } from '../domain/rosters.js';
+import { findNewClashes, getInstructorKey, listInstructorIds, listResourceKeys } from '../domain/schedule.js';
 import { batchSaveSchema, handoverSchema } from '../domain/schemas/batches.js';
 import { recordIdSchema } from '../domain/schemas/common.js';
 import { buildStaffScope } from '../domain/staffScope.js';
@@ -59,14 +60,9 @@ async function saveBatch(context, { id, base, fields, confirmedClashKeys }) {
     base ? null : generateUnusedCode(context),
     context.getDocument('courses', fields.courseId),
   ]);
-  if (stored && fields.capacity < stored.enrolledCount) {
-    throw createFieldError(
-      'capacity',
-      `The batch already has ${formatCount(stored.enrolledCount, 'student')}`,
-    );
-  }
+  requireSeatsForRoster(stored, fields.capacity);
   await updateInstructorAccess(context, stored, batch);
-  requireClashConfirmation(context, findClashes(batch, otherBatches), confirmedClashKeys);
+  requireClashConfirmation(context, findNewClashes(stored, batch, otherBatches), confirmedClashKeys);
 
   if (!stored) context.setDocument('rosters', id, { members: {} });
   const initialFields = stored ? {} : { code: newCode, enrolledCount: 0, examSetsVersion: null };
@@ -138,6 +134,12 @@ async function handOverBatches(context, { fromStaffId, toStaffId, confirmedClash
   updateTaughtBatches(context, toStaff, { addedIds: batchIds });
   const batchesById = indexById(batches);
   requireClashConfirmation(context, clashes, confirmedClashKeys);
+  context.addAuditEntry({
+    action: 'hand-over',
+    entity: 'staff',
+    entityId: fromStaffId,
+    summary: `handed ${formatCount(batchIds.length, 'batch')} from ${fromStaff.name} to ${toStaff.name}`,
+  });
   for (const batch of changedBatches) {
     const fields = pickFields(batch, ['instructorIds', 'dayOverrides']);
     writeBatchRecord(context, { id: batch.id, stored: batchesById.get(batch.id), fields });

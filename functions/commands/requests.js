@@ -107,7 +107,7 @@ async function linkRequestToStudent(context, { batchId, requestId, studentId }) 
   if (linkedStudent) throw new DomainError('conflict', `This login already belongs to ${linkedStudent.name}`);
 
   context.updateDocument('students', studentId, { authUserId });
-  await syncRosterMembers(context, { ...student, authUserId });
+  await syncRosterMembers(context, [{ ...student, authUserId }]);
   context.addAuditEntry({
     action: 'link',
     entity: 'students',

@@ -26,7 +26,7 @@ async function saveStudent(context, { id, base, fields }) {
     throw new DomainError('forbidden', 'This student is not in your batches');
   }
   const student = context.saveRecord('students', { id, stored, fields, label: `the student ${fields.name}` });
-  await syncRosterMembers(context, student);
+  await syncRosterMembers(context, [student]);
 }
 
 async function addStudentToBatch(context, { batchId, studentId }) {
@@ -71,6 +71,15 @@ async function removeStudentFromBatch(context, { batchId, studentId }) {
   });
 }
 
+/** A known student keeps their details, but `isCompleted` by a guardian phone that they lacked. */
+function buildEnrollmentEntry({ student, name, roll, phone, guardianPhone }) {
+  if (!student) {
+    return { student: { id: randomUUID(), authUserId: null, name, phone, guardianPhone }, isNew: true, roll };
+  }
+  const isCompleted = !student.guardianPhone && guardianPhone !== null;
+  return { student: isCompleted ? { ...student, guardianPhone } : student, isNew: false, isCompleted, roll };
+}
+
 /** `knownStudentIds` are the matches that the preview showed; the plan checks each one again. */
 async function importStudents(context, { batchId, rows, knownStudentIds }) {
   const { batch, roster, timeZone } = await loadBatchWithRoster(context, batchId);
@@ -86,11 +95,12 @@ async function importStudents(context, { batchId, rows, knownStudentIds }) {
   const rejected = plannedRows.find(({ outcome }) => outcome === 'rejected');
   if (rejected) throw new DomainError('conflict', `${rejected.name}: ${rejected.reason}`);
 
-  const entries = plannedRows.filter(isRowToEnroll).map(({ student, name, roll, phone, guardianPhone }) => ({
-    student: student ?? { id: randomUUID(), authUserId: null, name, phone, guardianPhone },
-    isNew: !student,
-    roll,
-  }));
+  const entries = plannedRows.filter(isRowToEnroll).map(buildEnrollmentEntry);
+  const completedStudents = entries.filter(({ isCompleted }) => isCompleted).map(({ student }) => student);
+  for (const student of completedStudents) {
+    context.updateRecord('students', student, { guardianPhone: student.guardianPhone });
+  }
+  await syncRosterMembers(context, completedStudents);
   if (entries.length > 0) {
     enrollStudents(context, { batch, roster, timeZone, entries });
     const subject = entries.length === 1 ? entries[0].student.name : formatCount(entries.length, 'student');

@@ -1,5 +1,6 @@
 import { convertTimestampToDate, DAY_MS, getZonedDateTime } from './dates.js';
 import { LIMITS } from './limits.js';
+import { isSamePhone } from './phones.js';
 import { normalizeText } from './text.js';
 
 const BATCH_FULL_MESSAGE = 'Batch full';
@@ -41,6 +42,6 @@ export function findRequestBlocker({ request, batch, course, timeZone, now }) {
 /** A `student` may be the sender of `request` when the name matches, and so does a phone or the batch. */
 export function matchesRequester(student, request, isOnRequestedRoster) {
   const sharesPhone =
-    Boolean(request.phone) && [student.phone, student.guardianPhone].includes(request.phone);
+    isSamePhone(request.phone, student.phone) || isSamePhone(request.phone, student.guardianPhone);
   return (sharesPhone || isOnRequestedRoster) && normalizeText(student.name) === normalizeText(request.name);
 }

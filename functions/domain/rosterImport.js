@@ -1,10 +1,11 @@
 import { groupBy } from './collections.js';
+import { getPhoneKey, isSamePhone } from './phones.js';
 import { getNextRollNumber, normalizeRoll } from './rosters.js';
 import { normalizeText } from './text.js';
 
 /** Only the same name with the same phone identifies a person, since siblings share a phone. */
 function getIdentityKey({ name, phone }) {
-  return phone ? `${normalizeText(name)}/${phone}` : null;
+  return phone ? `${normalizeText(name)}/${getPhoneKey(phone)}` : null;
 }
 
 const PHONE_FIELDS = ['phone', 'guardianPhone'];
@@ -12,16 +13,19 @@ const PHONE_FIELDS = ['phone', 'guardianPhone'];
 // Ways in which a row is an enrolled member of the same name, strongest first. A rule that is
 // not `isCertain` matches each member at most once, so two namesakes stay two students.
 const MATCH_RULES = [
-  { isCertain: true, isMatch: (row, member) => row.phone && row.phone === member.phone },
+  { isCertain: true, isMatch: (row, member) => isSamePhone(row.phone, member.phone) },
   {
     isCertain: true,
     isMatch: (row, member) => row.roll && normalizeRoll(row.roll) === normalizeRoll(member.roll),
   },
-  { isMatch: (row, member) => !row.roll && PHONE_FIELDS.every((field) => row[field] === member[field]) },
+  {
+    isMatch: (row, member) =>
+      !row.roll && PHONE_FIELDS.every((field) => getPhoneKey(row[field]) === getPhoneKey(member[field])),
+  },
   {
     isMatch: (row, member) =>
       !row.roll &&
-      PHONE_FIELDS.every((field) => !row[field] || !member[field] || row[field] === member[field]),
+      PHONE_FIELDS.every((field) => !row[field] || !member[field] || isSamePhone(row[field], member[field])),
   },
 ];
 
@@ -53,10 +57,10 @@ function findEnrolledRows(rows, members) {
  */
 export function planRosterImport({ rows, members, capacity, knownStudents }) {
   const enrolledRows = findEnrolledRows(rows, members);
-  const phones = new Set(rows.map(({ phone }) => phone).filter(Boolean));
+  const phoneKeys = new Set(rows.map(({ phone }) => getPhoneKey(phone)).filter(Boolean));
   const studentsByIdentity = new Map(
     knownStudents
-      .filter(({ phone }) => phones.has(phone))
+      .filter(({ phone }) => phoneKeys.has(getPhoneKey(phone)))
       .map((student) => [getIdentityKey(student), student]),
   );
   const holdersByRoll = new Map(members.map((member) => [normalizeRoll(member.roll), member]));

@@ -1,5 +1,6 @@
 import { sortByText } from './collections.js';
-import { normalizeText } from './text.js';
+import { createFieldError } from './errors.js';
+import { formatCount, normalizeText } from './text.js';
 
 /** Returns the key under which rolls are unique: "7", "007" and "৭" share one. */
 export function normalizeRoll(roll) {
@@ -35,8 +36,34 @@ export function countEnrolledStudents(rosters) {
   return studentIds.size;
 }
 
-export function buildMember({ name, phone, guardianPhone, authUserId }, { roll, joinedOn }) {
-  return { name, roll, phone, guardianPhone, hasLogin: authUserId !== null, joinedOn, leftOn: null };
+export function buildMemberDetails({ name, phone, guardianPhone, authUserId }) {
+  return { name, phone, guardianPhone, hasLogin: authUserId !== null };
+}
+
+export function buildMember(student, { roll, joinedOn }) {
+  return { ...buildMemberDetails(student), roll, joinedOn, leftOn: null };
+}
+
+/** Returns `rosters` with newer details of some members. What is unaffected keeps its identity. */
+export function applyMemberDetails(rosters, detailsByStudentId) {
+  if (detailsByStudentId.size === 0) return rosters;
+  return rosters.map((roster) => {
+    const changedIds = Object.keys(roster.members).filter((id) => detailsByStudentId.has(id));
+    if (changedIds.length === 0) return roster;
+    const members = { ...roster.members };
+    for (const id of changedIds) members[id] = { ...members[id], ...detailsByStudentId.get(id) };
+    return { ...roster, members };
+  });
+}
+
+/** `batch` is the stored one, or null for a new one. */
+export function requireSeatsForRoster(batch, capacity) {
+  if (batch && capacity < batch.enrolledCount) {
+    throw createFieldError(
+      'capacity',
+      `The batch already has ${formatCount(batch.enrolledCount, 'student')}`,
+    );
+  }
 }
 
 export function getEnrollmentId(batchId, studentId) {

@@ -149,6 +149,12 @@ export function getClashKey({ ownBatchId, batchId, day, kind, overlap, instructo
   ].join('/');
 }
 
+/** Returns the clashes of `batch` that its `stored` version, if any, did not already have. */
+export function findNewClashes(stored, batch, otherBatches) {
+  const knownKeys = stored ? findClashes(stored, otherBatches).map(getClashKey) : [];
+  return findClashes(batch, otherBatches).filter((clash) => !knownKeys.includes(getClashKey(clash)));
+}
+
 /** Returns each clash among `batches` once, comparing only meetings that share a resource. */
 export function findAllClashes(batches) {
   const bookings = listActiveMeetings(batches).flatMap((meeting) =>

@@ -23,6 +23,15 @@ async function startOffline(openApp, fixture, staff, path = '/') {
   return device;
 }
 
+function startOfflineAtBatch(openApp, fixture) {
+  return startOffline(
+    openApp,
+    fixture,
+    fixture.admin,
+    buildPath('BatchDetail', { batchId: fixture.batch.id }),
+  );
+}
+
 function restoreNetwork(device) {
   return device.context.unroute(isBackendUrl);
 }
@@ -133,12 +142,7 @@ test('queued scores that turn out stale come back into the grid as a conflict', 
 
 test('two queued edits of one batch show at once and both land', async ({ openApp }) => {
   const fixture = buildSheetFixture();
-  const device = await startOffline(
-    openApp,
-    fixture,
-    fixture.admin,
-    buildPath('BatchDetail', { batchId: fixture.batch.id }),
-  );
+  const device = await startOfflineAtBatch(openApp, fixture);
   await editBatch(device, 'Capacity', '50');
   await editBatch(device, 'Name', 'Physics Prime');
   await expect(device.findText('8 of 50 seats')).toBeVisible();
@@ -186,12 +190,7 @@ test('a new batch waits for its code, and a clash found on syncing is fixed from
 
 test('a refused save holds up no unrelated save, and can be discarded', async ({ openApp }) => {
   const fixture = buildSheetFixture();
-  const device = await startOffline(
-    openApp,
-    fixture,
-    fixture.admin,
-    buildPath('BatchDetail', { batchId: fixture.batch.id }),
-  );
+  const device = await startOfflineAtBatch(openApp, fixture);
   await editBatch(device, 'Capacity', '50');
   await device.page.goto('/course-form');
   await device.fillField('Title', 'Spoken English');
@@ -261,4 +260,39 @@ test('a draft that cannot be stored is not reported as kept', async ({ openApp }
   });
   await findCell(device, 1).fill('17');
   await expect(device.findText('Not kept: this phone’s storage is full')).toBeVisible();
+});
+
+test('a queued edit of a student shows in the list, marked as waiting', async ({ openApp }) => {
+  const { dataset, teacher, students } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, buildPath('StudentForm', { studentId: students[0].id }));
+  await device.fillField('Name', 'Ayesha Khan');
+  await expect.poll(() => device.readStorage()).toContain('joinedOn');
+  await device.context.setOffline(true);
+  await device.tapButton('Save student');
+  await device.tapTab('Students');
+  await expect(device.findButton(/^Ayesha Khan/)).toContainText('Waiting to sync');
+});
+
+test('two queued edits of one batch are discarded together', async ({ openApp }) => {
+  const fixture = buildSheetFixture();
+  const device = await startOfflineAtBatch(openApp, fixture);
+  await editBatch(device, 'Capacity', '55');
+  await editBatch(device, 'Capacity', '60');
+  await device.tapButton('2 saves waiting to sync');
+  await device.tapButton('Discard Batch: Physics A');
+  await device.tapButton('Discard');
+  await expect(device.findText('Everything has reached the server')).toBeVisible();
+});
+
+test('a capacity below the roster is refused offline too', async ({ openApp }) => {
+  const fixture = buildSheetFixture({ studentCount: 3 });
+  const device = await startOffline(
+    openApp,
+    fixture,
+    fixture.admin,
+    buildPath('BatchForm', { batchId: fixture.batch.id }),
+  );
+  await device.fillField('Capacity', '2');
+  await device.tapButton('Save batch');
+  await expect(device.findText('The batch already has 3 students')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildInstitute } from '../factories.js';
-import { listDocuments, readDocument } from '../support/backend.js';
+import { listDocuments, readDocument, runCommand } from '../support/backend.js';
 import { buildPath } from '../support/routeTour.js';
 import { readLatestMail } from '../support/testBackend.js';
 import { expect, test } from './fixtures.js';
@@ -54,7 +54,7 @@ test('an admin removes a student from a roster and adds them to another batch', 
   await device.tapButton('Remove');
   await expect(device.findText('0 of 40 seats')).toBeVisible();
   await device.page.goto('/students');
-  await device.tapButton('Ayesha Siddiqua Not in a batch');
+  await device.tapButton('Ayesha Siddiqua Not in a batch · 01700000001');
   await device.chooseAction('Ayesha Siddiqua', 'Add to a batch');
   await device.findRole('radio', 'Physics B').click();
   await expect(device.findText('Physics B · roll 1')).toBeVisible();
@@ -189,4 +189,33 @@ test('the audit log, opened from the drawer, loads older entries on scrolling', 
     await device.page.mouse.wheel(0, 2000);
     await expect(device.findText('Nadia Rahman deleted the banner No 1.')).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+async function openWithRemovedStudent(openApp, buildStartPath) {
+  const { dataset, admin, batch, students } = buildInstitute({ studentCount: 1 });
+  const params = { batchId: batch.id, studentId: students[0].id };
+  const device = await openApp(dataset, admin, buildStartPath(params));
+  await runCommand(admin, 'removeStudentFromBatch', params);
+  return device;
+}
+
+test('a student who is in no batch is recognized when imported again', async ({ openApp }) => {
+  const device = await openWithRemovedStudent(openApp, ({ batchId }) =>
+    buildPath('RosterImport', { batchId }),
+  );
+  await device.fillField('Paste cells', '1\tAyesha Siddiqua\t01700000001');
+  await expect(device.findText('Already a student in this institute')).toBeVisible();
+});
+
+test('a student who is in no batch shows their current name and phone', async ({ openApp }) => {
+  const device = await openWithRemovedStudent(openApp, ({ studentId }) =>
+    buildPath('StudentDetail', { studentId }),
+  );
+  await device.tapButton('Edit student');
+  await device.fillField('Name', 'Ayesha Khan');
+  await device.tapButton('Save student');
+  await device.findText('Student saved').waitFor();
+  await device.page.reload();
+  await expect(device.findRole('heading', 'Ayesha Khan')).toBeVisible();
+  await expect(device.findText('01700000001')).toBeVisible();
 });

@@ -88,3 +88,12 @@ test('an admin links a request to the student who has no login', async ({ openAp
     { authUserId: request.authUserId },
   ]);
 });
+
+test('accepting a namesake of someone on the roster asks first', async ({ openApp }) => {
+  const { dataset, assistant, batch, students } = buildInstitute({ studentCount: 1 });
+  dataset.addRequest(batch, { name: students[0].name });
+  const device = await openApp(dataset, assistant, '/requests');
+  await device.findText('Matches a student who has no login').waitFor();
+  await device.tapButton('Accept Ayesha Siddiqua');
+  await expect(device.findText('Add a second Ayesha Siddiqua?')).toBeVisible();
+});

@@ -11,13 +11,14 @@ test('an address without a Staff record is not authorized', async ({ openApp }) 
   await device.expectAccessible('SignIn');
 });
 
-test('a wrong code shows its error under the field', async ({ openApp }) => {
+test('a wrong code is cleared, with its error under the field', async ({ openApp }) => {
   const { dataset, admin } = buildInstitute();
   const device = await openApp(dataset);
   await device.requestCode(admin.email);
   await device.findField('Six-digit code').waitFor();
   await device.fillField('Six-digit code', readSignInCode(admin.email) === '000000' ? '111111' : '000000');
   await expect(device.findRole('alert')).toContainText('That code is not right');
+  await expect(device.findField('Six-digit code')).toHaveValue('');
   await device.expectAccessible('SignInCode');
 });
 

@@ -133,3 +133,11 @@ test('a deleted batch is not found', async () => {
   await runCommand(admin, 'deleteBatch', { id: batch.id });
   await expect(runCommand(admin, 'saveBatch', input)).rejects.toMatchObject({ code: 'not-found' });
 });
+
+test('a clash that the batch already had needs no second confirmation', async () => {
+  const institute = await storeInstitute({}, ({ dataset, course }) => ({
+    rival: dataset.addBatch(course, { room: 'Room 2' }),
+  }));
+  await editBatch(institute, { capacity: 50 });
+  expect(await readDocument('batches', institute.batch.id)).toMatchObject({ capacity: 50 });
+});

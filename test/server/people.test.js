@@ -136,3 +136,23 @@ describe('students', () => {
     ]);
   });
 });
+
+test('importing a known student gives them the guardian phone that they lacked, in every roster', async () => {
+  const {
+    admin,
+    batch,
+    otherBatch,
+    students: [{ id, name, phone }],
+  } = await storeInstitute({ studentCount: 1 }, ({ dataset, course }) => ({
+    otherBatch: dataset.addBatch(course),
+  }));
+  const guardianPhone = '01800000001';
+  await runCommand(admin, 'importStudents', {
+    batchId: otherBatch.id,
+    rows: [buildRosterRow(name, { phone, guardianPhone })],
+    knownStudentIds: [id],
+  });
+  const rosters = await Promise.all([batch, otherBatch].map((each) => readDocument('rosters', each.id)));
+  const copies = [await readDocument('students', id), ...rosters.map(({ members }) => members[id])];
+  expect(copies.map((copy) => copy.guardianPhone)).toEqual([guardianPhone, guardianPhone, guardianPhone]);
+});

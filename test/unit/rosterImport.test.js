@@ -42,6 +42,11 @@ describe('readRoster', () => {
       'SL,Father’s Name,Name of Student,Father’s Mobile\n1,Anil Das,Mitu Das,01800000001',
       [{ roll: null, name: 'Mitu Das', phone: null, guardianPhone: '01800000001' }],
     ],
+    [
+      'a list of names, one with a comma',
+      'Md. Rahim, Jr\nKarim\nSumi',
+      [{ name: 'Md. Rahim, Jr' }, { name: 'Karim' }, { name: 'Sumi' }],
+    ],
     ['pasted cells without headings', '1\tMitu Das\t01700000001', [MITU]],
     [
       'a header repeated on each page',
@@ -96,7 +101,7 @@ describe('planRosterImport', () => {
     fc.record({
       name: fc.constantFrom('Mitu Das', 'MITU DAS', 'Omar Faruk'),
       roll: fc.constantFrom(null, null, '1', '2', '7', '007'),
-      phone: fc.constantFrom(null, '01700000001', '01700000002'),
+      phone: fc.constantFrom(null, '01700000001', '+8801700000001', '01700000002'),
       guardianPhone: fc.constantFrom(null, '01800000001', '01800000002'),
     }),
   );
@@ -130,6 +135,9 @@ describe('planRosterImport', () => {
 
   test.each([
     ['mitu das', '01700000001', 'known'],
+    ['Mitu Das', '+8801700000001', 'known'],
+    ['Mitu Das', '1700000001', 'known'],
+    ['Mitu Das', '01800000001', 'new'],
     ['Mitu Das', null, 'new'],
     ['Dipto Das', '01700000001', 'new'],
   ])('%s with phone %s is %s', (name, phone, outcome) => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../../components/AppText';
 import { DetailActions } from '../../components/DetailActions';
 import { IconLine } from '../../components/IconLine';
@@ -7,6 +6,7 @@ import { MediaImage } from '../../components/MediaImage';
 import { Panel } from '../../components/Panel';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useDocument } from '../../hooks/useDocuments';
 import { useDocumentsById, useInstituteClock } from '../../hooks/useLookups';
@@ -15,7 +15,7 @@ import { useRouteAction } from '../../hooks/useRouteAction';
 import { describeBanner, describeVisibility } from './bannerLabels';
 
 function BannerDetail({ banner }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, title, text, imageKey, courseId, linkUrl } = banner;
   const { date } = useInstituteClock();
   const course = useDocumentsById('courses').get(courseId);
@@ -26,7 +26,7 @@ function BannerDetail({ banner }) {
     record: banner,
     name: title,
     fileKey: imageKey,
-    onDeleted: () => navigation.goBack(),
+    onDeleted: closeScreen,
   });
   return (
     <Screen

@@ -31,4 +31,4 @@ export function BatchSummary({ batch, badges, staffById, weekStartsOn }) {
   );
 }
 
-const styles = StyleSheet.create({ instructors: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({ instructors: { flexGrow: 1, flexBasis: '55%' } });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { pickFields } from '@batchslate/functions/domain/fieldChanges';
+import { requireSeatsForRoster } from '@batchslate/functions/domain/rosters';
 import {
   buildPeriod,
-  findClashes,
+  findNewClashes,
   getDurationMinutes,
   listMeetings,
 } from '@batchslate/functions/domain/schedule';
@@ -63,6 +64,11 @@ function BatchForm({ record, defaults }) {
   const { documents: batches } = useDocuments('batches');
   const saveConfirmingClashes = useClashConfirmation();
 
+  function checkAndSave(fields, save, id) {
+    requireSeatsForRoster(record, fields.capacity);
+    return saveConfirmingClashes(findNewClashes(record, { id, ...fields }, batches), save);
+  }
+
   function openDetail({ id, fields }) {
     if (!record) return navigation.replace('BatchDetail', { batchId: id });
     const hasNewSchedule = formatSchedule(record, weekStartsOn) !== formatSchedule(fields, weekStartsOn);
@@ -75,7 +81,7 @@ function BatchForm({ record, defaults }) {
     noun: 'Batch',
     record,
     defaults,
-    wrapSave: (fields, save, id) => saveConfirmingClashes(findClashes({ id, ...fields }, batches), save),
+    wrapSave: checkAndSave,
     onSaved: openDetail,
   });
 

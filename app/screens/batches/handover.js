@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { sortByText } from '@batchslate/functions/domain/collections';
 import { listTaughtBatches, planHandover } from '@batchslate/functions/domain/handover';
@@ -9,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById, useInstitute } from '../../hooks/useLookups';
 import { useOfflineReason } from '../../hooks/useSession';
@@ -18,7 +18,7 @@ import { buildOptions } from '../../utils/options';
 import { useScheduleCommand } from './useClashConfirmation';
 
 export function HandoverScreen({ staffId: fromStaffId }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { weekStartsOn } = useInstitute();
   const batches = useDocuments('batches');
   const staffById = useDocumentsById('staff');
@@ -36,7 +36,7 @@ export function HandoverScreen({ staffId: fromStaffId }) {
 
   async function handOver() {
     if (await command.run({ fromStaffId, toStaffId }, { clashes, successMessage: 'Batches handed over' })) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { findClashes } from '@batchslate/functions/domain/schedule';
 import { batchFieldsSchema } from '@batchslate/functions/domain/schemas/batches';
 import { getBaseVersion } from '@batchslate/functions/domain/versions';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useRouteAction } from '../../hooks/useRouteAction';
@@ -45,7 +45,7 @@ function useStatusAction(batch) {
 }
 
 export function useBatchActions(batch) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const createRouteAction = useRouteAction();
   const batchId = batch.id;
   return [
@@ -55,6 +55,6 @@ export function useBatchActions(batch) {
     createRouteAction('History', 'time-outline', 'BatchHistory', { batchId }),
     createRouteAction('Export', 'download-outline', 'Export', { batchId }),
     useStatusAction(batch),
-    useDeleteAction('deleteBatch', { record: batch, name: batch.name, onDeleted: () => navigation.goBack() }),
+    useDeleteAction('deleteBatch', { record: batch, name: batch.name, onDeleted: closeScreen }),
   ];
 }

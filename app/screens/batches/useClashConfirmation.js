@@ -4,7 +4,7 @@ import { useDocumentsById } from '../../hooks/useLookups';
 import { runCommand } from '../../services/saves/runCommand';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { formatClash } from '../../utils/formatSchedule';
-import { showSuccessToast } from '../../utils/toasts';
+import { showSuccessToast, showWaitFor } from '../../utils/toasts';
 
 /**
  * Returns a function that asks about `clashes` and then calls `save({ confirmedClashKeys })`.
@@ -14,7 +14,7 @@ export function useClashConfirmation() {
   const staffById = useDocumentsById('staff');
 
   return async function saveConfirmingClashes(clashes, save) {
-    const message = clashes.map((clash) => formatClash(clash, staffById)).join('\n');
+    const message = clashes.map((clash) => formatClash(clash, staffById)).join('\n\n');
     const confirmation = {
       title: 'Save with a clash?',
       message,
@@ -38,7 +38,9 @@ export function useScheduleCommand(name) {
 
   async function run(input, { clashes, successMessage }) {
     const result = await action.run(() =>
-      saveConfirmingClashes(clashes, (confirmation) => runCommand(name, { ...input, ...confirmation })),
+      saveConfirmingClashes(clashes, (confirmation) =>
+        showWaitFor(runCommand(name, { ...input, ...confirmation })),
+      ),
     );
     if (result) showSuccessToast(successMessage);
     return Boolean(result);

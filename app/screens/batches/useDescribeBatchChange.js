@@ -7,9 +7,10 @@ import { BATCH_STATUS_LABELS } from './batchLabels';
 
 function formatOverrides(dayOverrides, staffById) {
   return Object.entries(dayOverrides)
-    .map(([day, { startTime, endTime, instructorIds = [], room }]) => {
+    .map(([day, { startTime, endTime, instructorIds, room }]) => {
       const period = [startTime, endTime].filter(Boolean).map(formatTime).join('–');
-      return [formatShortDayName(day), period, formatNames(instructorIds, staffById), room]
+      const instructors = instructorIds && (formatNames(instructorIds, staffById) || 'no instructor');
+      return [formatShortDayName(day), period, instructors, room === '' ? 'no room' : room]
         .filter(Boolean)
         .join(' ');
     })

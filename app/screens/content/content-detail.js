@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getContentSource } from '@batchslate/functions/domain/content';
 import { AppText } from '../../components/AppText';
 import { BadgeRow } from '../../components/Badge';
@@ -7,6 +6,7 @@ import { IconLine } from '../../components/IconLine';
 import { Panel } from '../../components/Panel';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDocument } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
 import { formatStaffName } from '../../utils/formatText';
@@ -16,10 +16,10 @@ import { UploadStatus } from './UploadStatus';
 import { useContentActions } from './useContentActions';
 
 function ContentDetail({ item }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const batchesById = useDocumentsById('batches');
   const staffById = useDocumentsById('staff');
-  const actions = useContentActions(item, () => navigation.goBack());
+  const actions = useContentActions(item, closeScreen);
   const source = getContentSource(item);
   return (
     <Screen

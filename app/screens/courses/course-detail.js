@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../../components/AppText';
 import { BadgeRow } from '../../components/Badge';
 import { DetailActions } from '../../components/DetailActions';
@@ -7,6 +6,7 @@ import { MediaImage } from '../../components/MediaImage';
 import { Panel } from '../../components/Panel';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useDocument } from '../../hooks/useDocuments';
 import { useRouteAction } from '../../hooks/useRouteAction';
@@ -29,7 +29,7 @@ function LinePanel({ title, icon, lines }) {
 }
 
 function CourseDetail({ course }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, title, details, coverUrl } = course;
   const subjectTitles = useSubjectTitles(id);
   const editAction = useRouteAction()('Edit course', 'create-outline', 'CourseForm', { courseId: id });
@@ -37,7 +37,7 @@ function CourseDetail({ course }) {
     record: course,
     name: title,
     fileKey: coverUrl,
-    onDeleted: () => navigation.goBack(),
+    onDeleted: closeScreen,
   });
   return (
     <Screen

@@ -12,7 +12,7 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRoster';
+import { useRoster } from '../../hooks/useRosters';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useIsOnline } from '../../hooks/useSession';

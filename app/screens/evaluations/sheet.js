@@ -4,7 +4,7 @@ import { listMembers } from '@batchslate/functions/domain/rosters';
 import { buildExamSheet, buildGeneralSheet, listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRoster';
+import { useRoster } from '../../hooks/useRosters';
 import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';

@@ -1,4 +1,3 @@
-import { indexById } from '@batchslate/functions/domain/collections';
 import { getStudentDirectory } from '../students/studentDirectory';
 
 function indexFirstJoinDates(rosters) {
@@ -10,15 +9,11 @@ function indexFirstJoinDates(rosters) {
   return datesByStudentId;
 }
 
-/**
- * Lists every student with the date that they were `addedOn`. `rosters` hold the details of
- * whoever is in a batch, so only the `unenrolledStudents` have to be read.
- */
-export function listExportedStudents(rosters, unenrolledStudents) {
-  const unenrolledById = indexById(unenrolledStudents);
+/** Lists every student with the date that they were `addedOn`, at no read beyond the rosters. */
+export function listExportedStudents(rosters) {
   const firstJoinDates = indexFirstJoinDates(rosters);
   return getStudentDirectory(rosters).map((student) => ({
-    ...(unenrolledById.get(student.id) ?? student),
+    ...student,
     addedOn: firstJoinDates.get(student.id),
   }));
 }

@@ -1,18 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { indexById, sortByText } from '@batchslate/functions/domain/collections';
-import { useDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById, useInstitute } from '../../hooks/useLookups';
 import { useReportSharing } from '../../hooks/useReportSharing';
+import { useRosters } from '../../hooks/useRosters';
 import { countDocuments, fetchDocuments, fetchPages } from '../../services/reads/serverReads';
 import { listExportedStudents } from './exportedStudents';
 import { EXPORT_TABLES } from './exportTables';
-
-async function fetchStudents(rosters) {
-  const pages = [];
-  await fetchPages('studentsWithoutBatch', {}, (students) => pages.push(students));
-  return listExportedStudents(rosters, pages.flat());
-}
 
 function useRowCount({ tableName, batch, rosters, isEnabled }) {
   const studentCount = useMemo(
@@ -35,7 +29,7 @@ export function useTableExport({ tableName, batchId }) {
   const { timeZone } = useInstitute();
   const batchesById = useDocumentsById('batches');
   const staffById = useDocumentsById('staff');
-  const { documents: rosters, isLive } = useDocuments('rosters');
+  const { documents: rosters, isLive } = useRosters({ loadsUnenrolled: true });
   const [loadedRowCount, setLoadedRowCount] = useState(0);
   const disabledReason = sharing.disabledReason ?? (isLive ? null : 'Loading the students…');
 
@@ -50,7 +44,7 @@ export function useTableExport({ tableName, batchId }) {
       rows = rows.concat(documents.flatMap((document) => table.listRows(document, lookups)));
       setLoadedRowCount(rows.length);
     }
-    if (tableName === 'students') addRows(await fetchStudents(rosters));
+    if (tableName === 'students') addRows(listExportedStudents(rosters));
     else await fetchPages(tableName, tableName === 'roster' ? { batchId } : {}, addRows);
     return sortByText(rows, 'sortKey').map(({ cells }) => columnIndexes.map((index) => cells[index] ?? null));
   }

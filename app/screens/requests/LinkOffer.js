@@ -1,30 +1,16 @@
-import { useDeferredValue, useMemo } from 'react';
-import { matchesRequester } from '@batchslate/functions/domain/requests';
 import { LabelButton } from '../../components/LabelButton';
 import { Notice } from '../../components/Notice';
 import { useCommand } from '../../hooks/useCommand';
-import { useDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
 import { usePermission } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/formatText';
-import { describeEnrollments, listStudents } from '../students/studentDirectory';
+import { describeEnrollments } from '../students/studentDirectory';
 
-function listMatches(rosters, request) {
-  if (rosters.some(({ members }) => members[request.studentId])) return [];
-  const batchMembers = rosters.find(({ id }) => id === request.batchId)?.members ?? {};
-  return listStudents(rosters, (id, member) => matchesRequester(member, request, id in batchMembers)).filter(
-    ({ hasLogin }) => !hasLogin,
-  );
-}
-
-/** Points out students without a login who may be the sender of `request`. */
-export function LinkOffer({ request }) {
-  // The search of every roster waits until the card has been drawn.
-  const rosters = useDeferredValue(useDocuments('rosters').documents, []);
+/** Points out the `matches` of useRequesterMatches. */
+export function LinkOffer({ request, matches }) {
   const batchesById = useDocumentsById('batches');
   const canLink = usePermission('enrollStudents');
   const command = useCommand('linkRequestToStudent');
-  const matches = useMemo(() => listMatches(rosters, request), [rosters, request]);
 
   function linkStudent({ id, name }) {
     const message = `The sender will become ${name} and receive their notifications. Link only if you know that it is the same person.`;

@@ -14,6 +14,7 @@ import { useDocumentsById, useInstitute, useInstituteClock } from '../../hooks/u
 import { formatTimestampDate } from '../../utils/formatDates';
 import { capitalize, formatStaffName, joinDetails } from '../../utils/formatText';
 import { LinkOffer } from './LinkOffer';
+import { useRequesterMatches } from './useRequesterMatches';
 
 const TONES_BY_STATUS = { accepted: 'success', declined: 'error', expired: 'neutral' };
 
@@ -22,6 +23,7 @@ function PendingRequestCard({ request }) {
   const { now } = useInstituteClock();
   const batch = useDocumentsById('batches').get(request.batchId);
   const course = useDocumentsById('courses').get(batch?.courseId);
+  const matches = useRequesterMatches(request);
   const acceptance = useCommand('acceptRequests');
   const declination = useCommand('declineRequests');
   const [reason, setReason] = useState(null);
@@ -39,6 +41,15 @@ function PendingRequestCard({ request }) {
       onChange={setReason}
     />
   );
+
+  function acceptRequest() {
+    const confirmation = matches.some(({ batchIds }) => batchIds.includes(batch.id)) && {
+      title: `Add a second ${name}?`,
+      message: `${batch.name} already has a student of this name. If it is the same person, an admin should link the two instead.`,
+      confirmLabel: 'Add as new',
+    };
+    acceptance.run(input, { confirmation, successMessage: 'Request accepted' });
+  }
 
   function declineRequest() {
     setIsDeclining(false);
@@ -60,7 +71,7 @@ function PendingRequestCard({ request }) {
         )
       }
     >
-      <LinkOffer request={request} />
+      <LinkOffer request={request} matches={matches} />
       {reason !== null && !isDeclining && reasonField}
       <ButtonRow>
         <LabelButton
@@ -78,7 +89,7 @@ function PendingRequestCard({ request }) {
             acceptance.disabledReason ?? findRequestBlocker({ request, batch, course, timeZone, now })
           }
           isBusy={acceptance.isRunning}
-          onPress={() => acceptance.run(input, { successMessage: 'Request accepted' })}
+          onPress={acceptRequest}
         />
       </ButtonRow>
       {isDeclining && (

@@ -12,7 +12,7 @@ import { Screen, Toolbar } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { LAYOUT } from '../../constants/theme';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRoster';
+import { useRoster } from '../../hooks/useRosters';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { formatShortDate } from '../../utils/formatDates';
 import { ResultsMatrix } from './ResultsMatrix';

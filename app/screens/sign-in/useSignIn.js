@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { DomainError } from '@batchslate/functions/domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { signInWithToken } from '../../services/firebase/auth';
 import { callFunction } from '../../services/firebase/callables';
@@ -24,7 +25,11 @@ export function useSignIn() {
   const [accounts, setAccounts] = useState([]);
   const [error, setError] = useState(null);
   const [resendSeconds, startCountdown] = useCountdown();
-  const action = useAction((message) => setError(message));
+  const action = useAction((message, failure) => {
+    setError(message);
+    // A refused code makes way for the next one; after a lost connection it is still good.
+    if (failure instanceof DomainError) setCode('');
+  });
 
   function runStep(runTask) {
     setError(null);

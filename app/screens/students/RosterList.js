@@ -4,7 +4,7 @@ import { listEnrolledMembers } from '@batchslate/functions/domain/rosters';
 import { ActionDialog, ActionMenu } from '../../components/ActionMenu';
 import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
-import { useRoster } from '../../hooks/useRoster';
+import { useRoster } from '../../hooks/useRosters';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useSearch } from '../../hooks/useSearch';
 import { useOfflineReason } from '../../hooks/useSession';

@@ -4,11 +4,13 @@ import { LabelButton } from '../../components/LabelButton';
 import { ProgressLine } from '../../components/ProgressLine';
 import { Screen } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
-import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { useDocument } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
+import { useRosters } from '../../hooks/useRosters';
 import { useOfflineReason } from '../../hooks/useSession';
 import { formatNames, joinDetails } from '../../utils/formatText';
 import { ROSTER_COLUMN_LABELS } from '../../utils/rosterImport';
+import { findMatchingBlocker } from './studentDirectory';
 import { useRosterImport } from './useRosterImport';
 
 const BADGES_BY_OUTCOME = {
@@ -26,8 +28,7 @@ function describeRow({ reason, roll, phone, student }, batchesById) {
 
 function RosterImport({ batch, rosters }) {
   const batchesById = useDocumentsById('batches');
-  // Saved rosters may lack someone who is already a student.
-  const waitReason = useOfflineReason() ?? (rosters.isLive ? null : 'Checking who is already a student');
+  const waitReason = useOfflineReason() ?? findMatchingBlocker(rosters);
   const { importer, plannedRows, problems, enrollCount, progress, startImport } = useRosterImport(
     batch,
     rosters.documents,
@@ -68,7 +69,7 @@ function RosterImport({ batch, rosters }) {
 
 export function RosterImportScreen({ batchId }) {
   const batch = useDocument('batches', {}, batchId);
-  const rosters = useDocuments('rosters');
+  const rosters = useRosters({ loadsUnenrolled: true });
   return (
     <ScreenGate title="Import students" queries={[batch, rosters]}>
       <RosterImport batch={batch.document} rosters={rosters} />

@@ -3,10 +3,13 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { summarizeStudent } from '@batchslate/functions/domain/results';
 import { Avatar } from '../../components/Avatar';
+import { WAITING_BADGE } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { IconLine } from '../../components/IconLine';
 import { LabelButton } from '../../components/LabelButton';
 import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
 import { findUnreadyQuery } from '../../components/QueryGate';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
@@ -14,10 +17,11 @@ import { ScreenGate } from '../../components/ScreenGate';
 import { StatTiles } from '../../components/StatTiles';
 import { StatusLine } from '../../components/StatusLine';
 import { LAYOUT } from '../../constants/theme';
-import { useDocuments } from '../../hooks/useDocuments';
+import { usePickedDocument } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useReportSharing } from '../../hooks/useReportSharing';
+import { useRosters } from '../../hooks/useRosters';
 import { formatDate } from '../../utils/formatDates';
 import { formatParts, formatRank, formatScoreOutOf } from '../../utils/formatMarks';
 import { joinDetails } from '../../utils/formatText';
@@ -26,16 +30,17 @@ import { MarkText } from '../results/MarkText';
 import { buildReportCard, listStudentStats } from '../results/resultReports';
 import { TrendChart } from '../results/TrendChart';
 import { StudentActions } from './StudentActions';
-import { describeEnrollments, listStudents } from './studentDirectory';
+import { describeEnrollments, listEnrollmentTexts, listStudents } from './studentDirectory';
 import { useStudentResults } from './useStudentResults';
 
-function ContactRow({ student: { id, name, phone, guardianPhone } }) {
+function ContactRow({ student: { id, name, phone, guardianPhone, isWaiting } }) {
   const openUrl = useOpenUrl();
   const calledPhone = phone ?? guardianPhone;
   return (
     <ListRow
       title={phone ?? 'No phone'}
       detail={guardianPhone ? `Guardian ${guardianPhone}` : 'No guardian phone'}
+      badges={[isWaiting && WAITING_BADGE]}
       leading={<Avatar id={id} name={name} />}
       trailing={
         calledPhone && (
@@ -84,6 +89,7 @@ function StudentDetail({ student }) {
   const results = useStudentResults(student.id);
   const sharing = useReportSharing();
   const subtitle = describeEnrollments(student, batchesById);
+  const hasSeveralBatches = student.batchIds.length > 1;
   const { marks, queries } = results;
   const hasMarks = marks.length > 0 && !findUnreadyQuery(queries);
   const shareReportCard = () =>
@@ -92,7 +98,7 @@ function StudentDetail({ student }) {
   return (
     <Screen
       title={student.name}
-      subtitle={subtitle}
+      subtitle={hasSeveralBatches ? `In ${student.batchIds.length} batches` : subtitle}
       actions={<StudentActions student={student} />}
       footer={
         sharing.isAllowed &&
@@ -113,6 +119,15 @@ function StudentDetail({ student }) {
         header={
           <>
             <ContactRow student={student} />
+            {hasSeveralBatches && (
+              <Panel>
+                {listEnrollmentTexts(student, batchesById).map((text, index) => (
+                  <IconLine key={student.batchIds[index]} icon="albums-outline">
+                    {text}
+                  </IconLine>
+                ))}
+              </Panel>
+            )}
             {hasMarks && <Progress results={results} batchesById={batchesById} />}
           </>
         }
@@ -136,15 +151,15 @@ function StudentDetail({ student }) {
 }
 
 export function StudentDetailScreen({ studentId }) {
-  const rosters = useDocuments('rosters');
-  const [student] = useMemo(
+  const rosters = useRosters({ loadsUnenrolled: true });
+  const students = useMemo(
     () => listStudents(rosters.documents, (id) => id === studentId),
     [rosters.documents, studentId],
   );
-  const lookup = { status: rosters.isLive ? 'missing' : 'unavailable' };
+  const student = usePickedDocument({ ...rosters, documents: students }, studentId);
   return (
-    <ScreenGate title="Student" queries={student ? [] : [rosters, lookup]}>
-      <StudentDetail student={student} />
+    <ScreenGate title="Student" queries={[student]}>
+      <StudentDetail student={student.document} />
     </ScreenGate>
   );
 }

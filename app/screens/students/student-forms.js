@@ -1,11 +1,13 @@
 import { DomainError } from '@batchslate/functions/domain/errors';
+import { isSamePhone } from '@batchslate/functions/domain/phones';
 import { rosterRowSchema, studentFieldsSchema } from '@batchslate/functions/domain/schemas/students';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ScreenGate } from '../../components/ScreenGate';
-import { useDocument, useDocuments } from '../../hooks/useDocuments';
+import { useDocument } from '../../hooks/useDocuments';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { listStudents } from './studentDirectory';
+import { useRosters } from '../../hooks/useRosters';
+import { findMatchingBlocker, listStudents } from './studentDirectory';
 
 const DEFAULTS = { name: '', phone: null, guardianPhone: null };
 
@@ -46,10 +48,10 @@ export function StudentFormScreen({ studentId }) {
 /** Adding one student is an import of one row, so the same rules decide it. */
 export function NewStudentFormScreen({ batchId }) {
   const batch = useDocument('batches', {}, batchId).document;
-  const rosters = useDocuments('rosters').documents;
+  const rosters = useRosters({ loadsUnenrolled: true });
 
   async function importOneRow(row, save) {
-    const knownStudents = listStudents(rosters, (id, { phone }) => phone && phone === row.phone);
+    const knownStudents = listStudents(rosters.documents, (id, { phone }) => isSamePhone(phone, row.phone));
     const result = await save({ batchId, rows: [row], knownStudentIds: knownStudents.map(({ id }) => id) });
     if (result.addedCount === 0) {
       throw new DomainError(
@@ -69,7 +71,12 @@ export function NewStudentFormScreen({ batchId }) {
     wrapSave: importOneRow,
   });
   return (
-    <FormScreen form={form} title="New student" subtitle={batch?.name} submitLabel="Add student">
+    <FormScreen
+      form={{ ...form, disabledReason: form.disabledReason ?? findMatchingBlocker(rosters) }}
+      title="New student"
+      subtitle={batch?.name}
+      submitLabel="Add student"
+    >
       <StudentFields />
       <FormField name="roll" label="Roll (optional)" hint="Leave it empty for the next number." />
     </FormScreen>

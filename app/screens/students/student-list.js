@@ -4,8 +4,8 @@ import { formatCount, formatNumber } from '@batchslate/functions/domain/text';
 import { FilterChips, SearchAndFilterBar } from '../../components/Filters';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
-import { useDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
+import { useRosters } from '../../hooks/useRosters';
 import { useSearch } from '../../hooks/useSearch';
 import { usePermission } from '../../hooks/useSession';
 import { useBatchFilter, useCourseFilter } from '../../hooks/useSharedFilters';
@@ -18,7 +18,7 @@ import { StudentRow } from './StudentRow';
 export function StudentListScreen() {
   const navigation = useNavigation();
   const canEnroll = usePermission('enrollStudents');
-  const rosters = useDocuments('rosters');
+  const rosters = useRosters({ loadsUnenrolled: true });
   const batchesById = useDocumentsById('batches');
   const [isAdding, setIsAdding] = useState(false);
   const [values, setValues] = useState({});

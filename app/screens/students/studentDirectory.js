@@ -8,13 +8,13 @@ export function listStudents(rosters, isIncluded = () => true) {
   for (const { id: batchId, members } of rosters) {
     for (const id in members) {
       if (!isIncluded(id, members[id])) continue;
-      const { name, roll, phone, guardianPhone, hasLogin, leftOn } = members[id];
+      const { name, roll, phone, guardianPhone, hasLogin, isWaiting, leftOn } = members[id];
       const known = studentsById.get(id);
       // A past membership holds outdated details, so it never replaces what is known.
       if (known && leftOn) continue;
       const batchIds = leftOn ? [] : [...(known?.batchIds ?? []), batchId];
       const rolls = leftOn ? [] : [...(known?.rolls ?? []), roll];
-      studentsById.set(id, { id, name, phone, guardianPhone, hasLogin, batchIds, rolls });
+      studentsById.set(id, { id, name, phone, guardianPhone, hasLogin, isWaiting, batchIds, rolls });
     }
   }
   return sortByText([...studentsById.values()], 'name');
@@ -26,10 +26,15 @@ export function getStudentDirectory(rosters) {
   return directoriesByRosters.get(rosters);
 }
 
-export function describeEnrollments({ batchIds, rolls }, batchesById) {
-  return (
-    batchIds
-      .map((id, index) => `${batchesById.get(id)?.name ?? 'Batch'} · roll ${rolls[index]}`)
-      .join(', ') || 'Not in a batch'
-  );
+export function listEnrollmentTexts({ batchIds, rolls }, batchesById) {
+  return batchIds.map((id, index) => `${batchesById.get(id)?.name ?? 'Batch'} · roll ${rolls[index]}`);
+}
+
+export function describeEnrollments(student, batchesById) {
+  return listEnrollmentTexts(student, batchesById).join(', ') || 'Not in a batch';
+}
+
+/** Saved `rosters` may lack someone who is already a student, so adding waits for the live ones. */
+export function findMatchingBlocker(rosters) {
+  return rosters.isLive ? null : 'Checking who is already a student';
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { splitIntoChunks } from '@batchslate/functions/domain/collections';
 import { isRowToEnroll, planRosterImport } from '@batchslate/functions/domain/rosterImport';
 import { listMembers } from '@batchslate/functions/domain/rosters';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTableImport } from '../../hooks/useTableImport';
 import { runCommand } from '../../services/saves/runCommand';
@@ -16,7 +16,7 @@ import { getStudentDirectory } from './studentDirectory';
 const ROWS_PER_COMMAND = 500;
 
 export function useRosterImport(batch, liveRosters) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const importer = useTableImport(guessRosterColumns);
   const { table, columns } = importer;
   const action = useAction();
@@ -61,7 +61,7 @@ export function useRosterImport(batch, liveRosters) {
     }
     showSuccessToast(`${formatCount(addedCount, 'student')} added`);
     liftLeaveGuard();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return {

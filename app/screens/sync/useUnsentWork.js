@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { groupBy } from '@batchslate/functions/domain/collections';
+import { getSheetId } from '@batchslate/functions/domain/sheets';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { WAITING_BADGE } from '../../components/Badge';
 import { discardSaves, retrySave } from '../../services/saves/outbox';
@@ -11,6 +13,17 @@ import { joinDetails } from '../../utils/formatText';
 
 // These causes can pass without any change to the save itself.
 const RETRYABLE_CODES = ['server-error', 'forbidden', 'not-authorized'];
+
+/** The saves of one record or sheet build on each other, so they are listed and discarded together. */
+function getRecordKey({ name, input }) {
+  return `${name}/${input.id ?? getSheetId(input)}`;
+}
+
+function describeSize(recordSaves) {
+  const rows = recordSaves.flatMap(({ input }) => input.rows ?? []);
+  if (rows.length > 0) return formatCount(new Set(rows.map(({ studentId }) => studentId)).size, 'row');
+  return recordSaves.length > 1 && formatCount(recordSaves.length, 'edit');
+}
 
 async function confirmAndDiscard(label, discard) {
   const confirmation = {
@@ -29,23 +42,25 @@ export function useUnsentWork() {
   const draftsByKey = useDraftStore((state) => state.draftsByKey);
   const sendableSaves = listSendableSaves(saves);
 
-  function describeSave(save) {
-    const { saveId, label, input, route, rejection } = save;
+  function describeSaves(recordSaves) {
+    const { label } = recordSaves.at(-1);
+    const save = recordSaves.find((candidate) => candidate.rejection) ?? recordSaves[0];
+    const { saveId, input, route, rejection } = save;
     const isHeld = !rejection && !sendableSaves.includes(save);
     const params = { ...route.params, ...(input.base === null && { newId: input.id }) };
     return {
       id: saveId,
       label,
       detail: joinDetails(
-        input.rows && formatCount(input.rows.length, 'row'),
+        describeSize(recordSaves),
         rejection?.message,
         isHeld && 'Waits for an earlier save that was not stored',
       ),
       badge: rejection ? { label: 'Not stored', tone: 'error' } : WAITING_BADGE,
       open: rejection && (() => navigation.navigate(route.name, params)),
       retry: RETRYABLE_CODES.includes(rejection?.code) && (() => retrySave(save)),
-      discard: () => confirmAndDiscard(label, () => discardSaves([save])),
-      discardBlocker: saveId === inFlightSaveId && 'Already on its way',
+      discard: () => confirmAndDiscard(label, () => discardSaves(recordSaves)),
+      discardBlocker: recordSaves.some((each) => each.saveId === inFlightSaveId) && 'Already on its way',
     };
   }
 
@@ -60,5 +75,6 @@ export function useUnsentWork() {
     };
   }
 
-  return [...saves.map(describeSave), ...Object.entries(draftsByKey).map(describeDraft)];
+  const saveGroups = [...groupBy(saves, getRecordKey).values()];
+  return [...saveGroups.map(describeSaves), ...Object.entries(draftsByKey).map(describeDraft)];
 }

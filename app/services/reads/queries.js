@@ -44,7 +44,7 @@ export const QUERIES = {
   },
   studentsWithoutBatch: {
     collection: 'students',
-    permission: 'exportData',
+    permission: 'accessAllBatches',
     filters: [{ field: 'batchIds', value: [] }],
   },
 

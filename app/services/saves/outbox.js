@@ -46,7 +46,7 @@ async function sendQueuedSave(sendingOutbox, save) {
   useOutboxStore.setState({ inFlightSaveId: saveId });
   let rejectedSave = null;
   try {
-    await sendSave(save);
+    await sendSave(save, () => useOutboxStore.setState({ isAnswerLate: true }));
   } catch (error) {
     if (error instanceof ConnectionError) return false;
     rejectedSave = {
@@ -56,7 +56,7 @@ async function sendQueuedSave(sendingOutbox, save) {
   }
   if (sendingOutbox !== outbox) return false;
 
-  useOutboxStore.setState({ inFlightSaveId: null });
+  useOutboxStore.setState({ inFlightSaveId: null, isAnswerLate: false });
   // If the rejection cannot be stored, the save is sent and rejected again at the next start.
   const stored = rejectedSave
     ? writeWithEviction(outbox.area, saveId, rejectedSave).catch(() => {})

@@ -5,9 +5,7 @@ import { enqueueSave } from './outbox';
 import { runCommand } from './runCommand';
 import { listSendableSaves } from './saveDependencies';
 import { SAVE_TYPES } from './saveTypes';
-
-// A form waits this long for a rejection that it can show in place; then the save waits in the outbox.
-const ANSWER_TIMEOUT_MS = 4000;
+import { ANSWER_TIMEOUT_MS } from './sendSave';
 
 /** Returns the rejected save of record `id`, followed by the later saves of it that this holds up. */
 export function listRejectedRecordSaves(id) {
@@ -15,6 +13,7 @@ export function listRejectedRecordSaves(id) {
   return recordSaves[0]?.rejection ? recordSaves : [];
 }
 
+/** A form waits briefly for a rejection that it can show in place; then the save waits in the outbox. */
 function waitForAnswer(saveId) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => finish(resolve, { isWaiting: true }), ANSWER_TIMEOUT_MS);

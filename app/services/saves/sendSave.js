@@ -11,6 +11,8 @@ import { listCachedDocuments } from '../reads/liveQueries';
 import { releaseDeliveredSaves, retainConfirmedSave } from './confirmedSaves';
 import { listSaveChanges, SAVE_TYPES } from './saveTypes';
 
+// After this long without an answer, a save shows as waiting and the connection is checked.
+export const ANSWER_TIMEOUT_MS = 4000;
 const SERVER_ERROR_RETRY_COUNT = 2;
 
 /** Resolves to true if `save` was stored as a client write. The rules do not say why they deny one. */
@@ -39,9 +41,13 @@ async function callCommand(command, retryCount = SERVER_ERROR_RETRY_COUNT) {
 }
 
 /** Sends `{ saveId, name, input }`. It is safe to send the same save again. */
-export async function sendSave(save) {
+export async function sendSave(save, onAnswerLate) {
   const { saveId, name, input, obsoleteFileKeys = [] } = save;
   const staff = getCurrentStaff();
+  const lateTimer = setTimeout(() => {
+    scheduleConnectionCheck();
+    onAnswerLate?.();
+  }, ANSWER_TIMEOUT_MS);
   try {
     const result = (await tryDirectWrite(save, staff)) ? {} : await callCommand({ saveId, name, input });
     removeFiles(obsoleteFileKeys);
@@ -53,5 +59,7 @@ export async function sendSave(save) {
   } catch (error) {
     if (error instanceof ConnectionError) scheduleConnectionCheck();
     throw error;
+  } finally {
+    clearTimeout(lateTimer);
   }
 }
