@@ -123,3 +123,25 @@ for (const [table, expectedRow] of Object.entries({
     });
   });
 }
+
+test('a wide PDF breaks no number or heading', async ({ openApp }) => {
+  const { dataset, admin, teacher, addScore } = buildSheetFixture({
+    batchFields: { name: 'Higher Mathematics Evening Two' },
+    examSetFields: {
+      title: 'Half-yearly model test on electromagnetism',
+      totalMarks: 100,
+      split: { creative: 70, mcq: 30 },
+    },
+  });
+  addScore(1, teacher, 70.25, {
+    parts: { creative: 48.5, mcq: 21.75 },
+    remark: 'Shows every step, but should check the units more often',
+  });
+  const device = await openApp(dataset, admin, '/export');
+  await device.chooseOption('Table', 'Evaluations');
+  await device.findRole('radio', 'PDF').click();
+  const words = (await capturePdf(device, 'Export PDF')).text.split(/\s+/);
+  expect(words).toEqual(
+    expect.arrayContaining(['Roll', 'Creative', '100', '70.25', '21.75', 'electromagnetism']),
+  );
+});
