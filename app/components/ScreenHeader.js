@@ -35,10 +35,11 @@ export function HeaderButton(props) {
   return <IconButton variant="translucent" {...props} />;
 }
 
-/** `exit` is "menu", "back" or "close". */
-export function ScreenHeader({ title, subtitle, exit, onExit, actions, children }) {
+/** `exit` is "menu", "back" or "close". `isCompact` shortens long titles, to leave room above the keyboard. */
+export function ScreenHeader({ title, subtitle, exit, onExit, isCompact, actions, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const textProps = { maxFontSizeMultiplier: 1.4, numberOfLines: isCompact ? 1 : undefined };
   return (
     <Gradient name="header" style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
       <FadeIn direction="down" style={[LAYOUT.content, styles.content]}>
@@ -49,11 +50,11 @@ export function ScreenHeader({ title, subtitle, exit, onExit, actions, children 
             <HeaderButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
           )}
           <View style={[LAYOUT.fill, styles.titles]}>
-            <InverseText role="heading" variant={getTitleVariant(title)} maxFontSizeMultiplier={1.4}>
+            <InverseText role="heading" variant={getTitleVariant(title)} {...textProps}>
               {title}
             </InverseText>
             {Boolean(subtitle) && (
-              <InverseText variant="detail" maxFontSizeMultiplier={1.4}>
+              <InverseText variant="detail" {...textProps}>
                 {subtitle}
               </InverseText>
             )}

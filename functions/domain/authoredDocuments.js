@@ -49,6 +49,11 @@ export function containsSave(stored, saveId) {
   return stored.saveId === saveId || (stored.history ?? []).some((entry) => entry.saveId === saveId);
 }
 
+/** Returns who entered the current values of `evaluation`. */
+export function getEditorId(evaluation) {
+  return evaluation.correctedBy ?? evaluation.evaluatedBy;
+}
+
 /** Returns the current values of a stored evaluation in the shape of its `history` entries. */
 export function buildHistoryEntry(evaluation) {
   const { status, score, parts, remark, saveId, updatedAt } = evaluation;
@@ -58,7 +63,7 @@ export function buildHistoryEntry(evaluation) {
     parts,
     remark,
     saveId,
-    by: evaluation.correctedBy ?? evaluation.evaluatedBy,
+    by: getEditorId(evaluation),
     at: updatedAt,
   };
 }

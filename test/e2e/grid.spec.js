@@ -192,3 +192,20 @@ test('an imported CSV previews new, changed and refused rows, and fills the draf
   await expect(findCell(device, 1)).toHaveValue('17.5');
   await expect(findCell(device, 3)).toHaveValue('Absent');
 });
+
+test('Absent after the last row changes no score', async ({ openApp }) => {
+  const { dataset, teacher, path, findCell } = buildSheetFixture({ studentCount: 1 });
+  const device = await openApp(dataset, teacher, path);
+  await findCell(device, 1).pressSequentially('12\n');
+  await device.tapButton('Absent');
+  await expect(findCell(device, 1)).toHaveValue('12');
+});
+
+test('Enter on an absent row skips its second part', async ({ openApp }) => {
+  const { dataset, teacher, path, students } = buildSheetFixture({
+    examSetFields: { split: { creative: 15, mcq: 5 } },
+  });
+  const device = await openApp(dataset, teacher, path);
+  await device.findField(`Creative for ${students[0].name}`).pressSequentially('a\n');
+  await expect(device.findField(`Creative for ${students[1].name}`)).toBeFocused();
+});

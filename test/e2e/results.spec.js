@@ -42,6 +42,7 @@ test('an admin shares the result sheet as a PDF, with tied ranks', async ({ open
   expect(pdf.imageCount).toBe(1);
   expect(pdf.text).toContain('Weekly test results');
   expect(pdf.text).toContain('Mean 15 · Median 18');
+  expect(pdf.pages[0].at(-1)).toEqual(['6', 'Tanvir Alam', 'Not entered']);
   expect(pdf.pages[0].filter((cells) => cells.join().includes(' / 20')).map(([rank]) => rank)).toEqual([
     '1',
     '2',

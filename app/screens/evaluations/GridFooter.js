@@ -48,9 +48,7 @@ function SheetStatus({ store }) {
     useShallow((state) => selectDraftStatus(store, state)),
   );
   const hasSavedRows = useStore(store, (state) => state.evaluationsByStudentId.size > 0);
-  const isWaiting = useOutboxStore(
-    ({ saves }) => listSheetSaves(saves, store.getState().sheet.id).length > 0,
-  );
+  const isWaiting = useOutboxStore(({ saves }) => listSheetSaves(saves, store.getState().sheet).length > 0);
   if (draftStatus) return <StatusLine {...draftStatus} />;
   if (isWaiting) {
     return <StatusLine tone="info" icon="sync-outline" message="Saved on this phone · waiting to sync" />;

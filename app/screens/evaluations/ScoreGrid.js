@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { isEntered } from '@batchslate/functions/domain/results';
 import { Meter } from '../../components/Meter';
 import { VirtualList } from '../../components/VirtualList';
 import { Screen } from '../../components/Screen';
@@ -27,8 +28,15 @@ const PART_COLUMNS = ['creative', 'mcq'];
 function EntryProgress({ store, sheet, members }) {
   const isLoading = useStoredDocuments(...getSheetQuery(sheet)).status === 'loading';
   const enteredCount = useStore(store, store.selectEnteredCount);
-  const label = isLoading ? 'Loading saved scores…' : `${enteredCount} of ${members.length} entered`;
-  return <Meter isInverse value={enteredCount} total={members.length} label={label} />;
+  // Whoever was not in the batch on the sheet's date counts only once they are entered.
+  const total = useStore(
+    store,
+    (state) =>
+      members.filter(({ id, isExpected }) => isExpected || isEntered(store.selectRow(state, id).values))
+        .length,
+  );
+  const label = isLoading ? 'Loading saved scores…' : `${enteredCount} of ${total} entered`;
+  return <Meter isInverse value={enteredCount} total={total} label={label} />;
 }
 
 /** The grid works without the saved scores; a row that turns out to exist becomes a conflict. */
@@ -64,7 +72,8 @@ export const ScoreGrid = memo(function SheetScoreGrid({
   onChangeView,
 }) {
   const staffById = useDocumentsById('staff');
-  const [prefersParts, setPrefersParts] = useState(true);
+  const prefersParts = useStore(store, (state) => state.prefersParts);
+  const isTyping = useStore(store, (state) => state.activeCell !== null);
   const [remarkMember, setRemarkMember] = useState(null);
   const columns = sheet.split && prefersParts ? PART_COLUMNS : TOTAL_COLUMNS;
   const { visibleMembers, showEveryone, ...controlProps } = useVisibleMembers(store, members);
@@ -85,6 +94,7 @@ export const ScoreGrid = memo(function SheetScoreGrid({
     <Screen
       title={sheet.title}
       subtitle={subtitle}
+      isCompact={isTyping}
       hidesUnsentSaves
       actions={
         <GridActions
@@ -92,7 +102,7 @@ export const ScoreGrid = memo(function SheetScoreGrid({
           sheet={sheet}
           members={members}
           showsParts={prefersParts}
-          onToggleParts={() => setPrefersParts(!prefersParts)}
+          onToggleParts={() => store.setState({ prefersParts: !prefersParts })}
           onImport={() => onChangeView('import')}
         />
       }

@@ -4,6 +4,7 @@ import { formatCount } from '@batchslate/functions/domain/text';
 import { ImportPreview, REFUSED_BADGE } from '../../components/ImportPreview';
 import { LabelButton } from '../../components/LabelButton';
 import { Screen } from '../../components/Screen';
+import { useBackInterception } from '../../hooks/useBackInterception';
 import { useTableImport } from '../../hooks/useTableImport';
 import { formatResult } from '../../utils/formatMarks';
 import { guessScoreColumns, interpretScores } from '../../utils/scoreImport';
@@ -37,6 +38,7 @@ function previewRow(store, { rowNumber, name, studentId, status, score, parts, r
 export function ScoreImport({ store, sheet, roster, onClose }) {
   const { split, totalMarks } = sheet;
   const importer = useTableImport((table) => guessScoreColumns(table, split));
+  useBackInterception(true, onClose);
   const { table, columns } = importer;
   const result = useMemo(
     () => table && interpretScores(table, columns, { members: roster.members, max: totalMarks, split }),

@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { getEditorId } from '@batchslate/functions/domain/authoredDocuments';
+import { isEntered } from '@batchslate/functions/domain/results';
 import { AppText, MutedText } from '../../components/AppText';
 import { NumberBadge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
@@ -12,10 +14,6 @@ import { formatShortDate } from '../../utils/formatDates';
 import { formatResult } from '../../utils/formatMarks';
 import { formatStaffName, joinDetails } from '../../utils/formatText';
 import { ScoreCell } from './ScoreCell';
-
-function getEditorId(evaluation) {
-  return evaluation.correctedBy ?? evaluation.evaluatedBy;
-}
 
 function ConflictChoice({ store, studentId, staffById }) {
   const { entry, evaluation, values, isLocked } = useStore(store, (state) =>
@@ -38,15 +36,20 @@ function ConflictChoice({ store, studentId, staffById }) {
   );
 }
 
-function describeRow({ evaluation, values, isChanged }, { member, hasParts, staffById, staffId }) {
+function describeEditor(evaluation, isLocked, staffById) {
+  const name = formatStaffName(staffById, getEditorId(evaluation));
+  if (isEntered(evaluation)) return `${evaluation.correctedBy ? 'Corrected' : 'Entered'} by ${name}`;
+  return joinDetails(`Left empty by ${name}`, isLocked && 'Only a teacher can enter it');
+}
+
+function describeRow({ evaluation, values, isChanged, isLocked }, { member, hasParts, staffById, staffId }) {
   const isColleagues =
     evaluation && !isChanged && !evaluation.pendingSaveId && getEditorId(evaluation) !== staffId;
   return joinDetails(
     hasParts && values.status === 'scored' && `Total ${values.score}`,
     hasParts && values.status === 'absent' && 'Absent',
     values.remark,
-    isColleagues &&
-      `${evaluation.correctedBy ? 'Corrected' : 'Entered'} by ${formatStaffName(staffById, getEditorId(evaluation))}`,
+    isColleagues && describeEditor(evaluation, isLocked, staffById),
     member.leftOn ? 'Left the batch' : !member.isExpected && `Joined on ${formatShortDate(member.joinedOn)}`,
   );
 }

@@ -30,8 +30,8 @@ function SheetRow({ sheet, roster, version }) {
     { batchId: sheet.batchId, sheetId: sheet.id },
     version,
   );
-  const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet.id) in draftsByKey);
-  const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet.id).length > 0);
+  const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet) in draftsByKey);
+  const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet).length > 0);
   const unknownLabel = useIsOnline() ? 'Loading…' : 'Progress not loaded';
   const total = Math.max(enteredCount, listExpectedMembers(Object.values(roster.members), sheet.date).length);
   return (

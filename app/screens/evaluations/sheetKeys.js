@@ -9,8 +9,9 @@ export function openSheet(navigation, sheet) {
   navigation.navigate(name, params);
 }
 
-export function getSheetDraftKey(sheetId) {
-  return `Sheet&${sheetId}`;
+/** A test can move to another batch, whose students are not those of the draft. */
+export function getSheetDraftKey({ batchId, id }) {
+  return `Sheet&${batchId}&${id}`;
 }
 
 export function getSheetQuery(sheet) {

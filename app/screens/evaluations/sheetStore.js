@@ -16,6 +16,7 @@ export function createSheetStore(context, initialEntries = {}) {
     entries: initialEntries,
     undoSteps: [],
     activeCell: null,
+    prefersParts: true,
     isDraftKept: true,
     saveError: null,
   }));
@@ -84,6 +85,11 @@ export function createSheetStore(context, initialEntries = {}) {
     }
   }
 
+  /** Takes over a draft that was changed elsewhere, such as in a second grid of the same sheet. */
+  function adoptEntries(entries) {
+    if (!dequal(entries, store.getState().entries)) store.setState({ entries, undoSteps: [] });
+  }
+
   /** Drops `submittedEntries`. A row that was typed in meanwhile stays, on top of the save if it was in it. */
   function clearSubmitted(submittedEntries, { saveId, savedStudentIds }) {
     const retypedEntries = Object.entries(store.getState().entries)
@@ -104,6 +110,7 @@ export function createSheetStore(context, initialEntries = {}) {
     editRows,
     resolveConflicts,
     undoEdit,
+    adoptEntries,
     clearSubmitted,
   };
 }

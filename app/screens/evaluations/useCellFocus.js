@@ -55,13 +55,17 @@ function createCellFocus(store, listRef, layoutRef) {
     const row =
       (activeIndex < 0 && editableRows.find(({ values }) => values.status === 'blank')) || editableRows[0];
     if (row) focusCell({ studentId: row.studentId, column: columns.includes(column) ? column : columns[0] });
-    else if (step > 0) Keyboard.dismiss();
+    else if (step > 0) {
+      Keyboard.dismiss();
+      store.setState({ activeCell: null });
+    }
   }
 
   function moveToNextCell() {
     const { columns } = layoutRef.current;
     const { activeCell } = store.getState();
-    const nextColumn = activeCell && columns[columns.indexOf(activeCell.column) + 1];
+    const takesMarks = activeCell && store.getRow(activeCell.studentId).values.status !== 'absent';
+    const nextColumn = takesMarks && columns[columns.indexOf(activeCell.column) + 1];
     if (nextColumn) focusCell({ ...activeCell, column: nextColumn });
     else moveToRow(1, columns[0]);
   }

@@ -18,6 +18,8 @@ export function useSheetSummary(name, params, version) {
     queryFn: () => loadSheetSummary(name, params, version),
     placeholderData: keepPreviousData,
     retry: 3,
+    // Without a version the mirror answers, and it may have changed since it was last read.
+    ...(version === null && { staleTime: 0, gcTime: 0 }),
   });
   return data ?? null;
 }

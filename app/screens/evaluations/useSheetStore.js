@@ -6,18 +6,21 @@ import { useCurrentStaff } from '../../hooks/useSession';
 import { discardSaves, enqueueSave } from '../../services/saves/outbox';
 import { listSendableSaves } from '../../services/saves/saveDependencies';
 import { getDraft, removeDraft, storeDraft } from '../../services/storage/drafts';
+import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { restoreEntries } from './sheetEntries';
 import { getSheetDraftKey, getSheetRoute } from './sheetKeys';
 import { createSheetStore } from './sheetStore';
 
-export function listSheetSaves(saves, sheetId) {
-  return saves.filter(({ name, input }) => name === 'saveEvaluations' && getSheetId(input) === sheetId);
+export function listSheetSaves(saves, { batchId, id }) {
+  return saves.filter(
+    ({ name, input }) => name === 'saveEvaluations' && input.batchId === batchId && getSheetId(input) === id,
+  );
 }
 
 /** Returns the sheet's rejected saves, and the later ones that they hold up. */
-function selectRejectedSaves({ saves }, sheetId) {
-  const sheetSaves = listSheetSaves(saves, sheetId);
+function selectRejectedSaves({ saves }, sheet) {
+  const sheetSaves = listSheetSaves(saves, sheet);
   if (!sheetSaves.some((save) => save.rejection)) return [];
   const sendableSaves = listSendableSaves(saves);
   return sheetSaves.filter((save) => !sendableSaves.includes(save));
@@ -44,7 +47,7 @@ async function saveChangedRows(store, label) {
 /** Connects a sheet's editing state to its stored draft and to the outbox. */
 export function useSheetStore({ sheet, batchName, evaluations }) {
   const staff = useCurrentStaff();
-  const draftKey = getSheetDraftKey(sheet.id);
+  const draftKey = getSheetDraftKey(sheet);
   const label = `Scores: ${sheet.title}, ${batchName}`;
   const context = useMemo(
     () => ({
@@ -78,8 +81,17 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
     [store, keepDraft],
   );
 
+  useEffect(
+    () =>
+      useDraftStore.subscribe((state, previous) => {
+        const draft = state.draftsByKey[draftKey];
+        if (draft !== previous.draftsByKey[draftKey]) store.adoptEntries(draft?.data.entries ?? {});
+      }),
+    [store, draftKey],
+  );
+
   // A rejected save becomes the draft again, and leaves the outbox only once that is stored.
-  const rejectedSaves = useOutboxStore(useShallow((state) => selectRejectedSaves(state, sheet.id)));
+  const rejectedSaves = useOutboxStore(useShallow((state) => selectRejectedSaves(state, sheet)));
   useEffect(() => {
     if (rejectedSaves.length === 0) return;
     const entries = restoreEntries(rejectedSaves, store.getState().entries);

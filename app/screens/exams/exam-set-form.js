@@ -18,6 +18,14 @@ import { TotalFields } from './TotalFields';
 function ExamSetForm({ record, batchId = '' }) {
   const navigation = useNavigation();
   const { date } = useInstituteClock();
+
+  function leaveForm({ id, fields }) {
+    const sheetParams = { batchId: fields.batchId, examSetId: id };
+    if (!record) navigation.replace('Sheet', sheetParams);
+    else if (record.batchId !== fields.batchId) navigation.popTo('Sheet', sheetParams);
+    else navigation.goBack();
+  }
+
   const form = useRecordForm({
     saveName: 'saveExamSet',
     schema: examSetFieldsSchema,
@@ -27,9 +35,7 @@ function ExamSetForm({ record, batchId = '' }) {
     // The server builds `itemMarks` itself; this copy shows while the save is queued.
     wrapSave: (fields, save) =>
       save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } }),
-    onSaved: record
-      ? null
-      : ({ id, fields }) => navigation.replace('Sheet', { batchId: fields.batchId, examSetId: id }),
+    onSaved: leaveForm,
   });
   const [itemIds, totalMarks] = useWatch({ control: form.methods.control, name: ['itemIds', 'totalMarks'] });
   const subtitle = joinDetails(

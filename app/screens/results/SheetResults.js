@@ -55,7 +55,8 @@ export function SheetResults({ sheet, subtitle, members, evaluations, hasDraft, 
       .map((member) => ({ ...evaluationsByStudentId.get(member.id), member }));
     return listRankedMarks(inRollOrder, sheet);
   }, [documents, members, sheet]);
-  const blankCount = members.length - marks.length;
+  const enteredIds = new Set(marks.map(({ studentId }) => studentId));
+  const blankMembers = members.filter(({ id, isExpected }) => isExpected && !enteredIds.has(id));
 
   const header = (
     <>
@@ -75,7 +76,7 @@ export function SheetResults({ sheet, subtitle, members, evaluations, hasDraft, 
               {joinDetails(
                 'Score distribution',
                 `${summary.sat} sat`,
-                blankCount > 0 && `${blankCount} not entered`,
+                blankMembers.length > 0 && `${blankMembers.length} not entered`,
               )}
             </AppText>
             <DistributionChart buckets={getDistribution(documents, sheet.totalMarks)} />
@@ -90,7 +91,9 @@ export function SheetResults({ sheet, subtitle, members, evaluations, hasDraft, 
       label="Result sheet"
       isBusy={sharing.isRunning}
       disabledReason={sharing.disabledReason}
-      onPress={() => sharing.share('pdf', () => buildResultSheet({ sheet, subtitle, summary, marks }))}
+      onPress={() =>
+        sharing.share('pdf', () => buildResultSheet({ sheet, subtitle, summary, marks, blankMembers }))
+      }
     />
   );
   return (

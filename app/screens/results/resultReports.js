@@ -27,12 +27,21 @@ function listMarkCells(mark) {
 }
 
 /** Each of `marks` has its `rank` and roster `member`. */
-export function buildResultSheet({ sheet, subtitle, summary, marks }) {
+export function buildResultSheet({ sheet, subtitle, summary, marks, blankMembers }) {
   return {
     title: `${sheet.title} results`,
-    notes: [subtitle, formatStats(listSheetStats(summary))],
+    notes: [
+      subtitle,
+      joinDetails(
+        formatStats(listSheetStats(summary)),
+        blankMembers.length > 0 && `Not entered ${blankMembers.length}`,
+      ),
+    ],
     columns: ['Rank', 'Roll', 'Name', ...MARK_COLUMNS],
-    rows: marks.map((mark) => [mark.rank, mark.member.roll, mark.member.name, ...listMarkCells(mark)]),
+    rows: [
+      ...marks.map((mark) => [mark.rank, mark.member.roll, mark.member.name, ...listMarkCells(mark)]),
+      ...blankMembers.map(({ roll, name }) => [null, roll, name, 'Not entered', null, null]),
+    ],
   };
 }
 
