@@ -67,17 +67,24 @@ function readMarks(texts, { max, split }) {
   return contradictsTotal ? { error: `The parts do not add up to ${texts.score}` } : marks;
 }
 
-function findColumnProblem({ header }, columns, max) {
+function findMaximumProblem(heading = '', max) {
+  const statedMaximum = STATED_MAXIMUM_PATTERN.exec(normalizeDigits(heading))?.[1];
+  return statedMaximum && Number(statedMaximum) !== max
+    ? `The column “${heading}” is out of ${statedMaximum}, but here it is out of ${max}`
+    : null;
+}
+
+/** `maxima` maps each field that takes marks to its maximum. */
+function findColumnProblem({ header }, columns, maxima) {
   if (columns.roll === null && columns.name === null) {
     return 'No column of rolls or names was found. Choose one under Columns.';
   }
   if ([columns.score, columns.creative, columns.mcq].every((index) => index === null)) {
     return 'It is not clear which column holds the scores. Choose it under Columns.';
   }
-  const statedMaximum = STATED_MAXIMUM_PATTERN.exec(normalizeDigits(header?.[columns.score] ?? ''))?.[1];
-  return statedMaximum && Number(statedMaximum) !== max
-    ? `That column is out of ${statedMaximum}, and this sheet is out of ${max}`
-    : null;
+  return Object.entries(maxima)
+    .map(([field, max]) => findMaximumProblem(header?.[columns[field]], max))
+    .find(Boolean);
 }
 
 /** Which of a student's two rows is right cannot be known, so neither is taken. */
@@ -92,7 +99,7 @@ function rejectRepeatedStudents({ rows, problems }) {
 
 /** `members` is a roster's map. A row with an empty score is skipped, so it changes nothing. */
 export function interpretScores(table, columns, { members, max, split }) {
-  const columnProblem = findColumnProblem(table, columns, max);
+  const columnProblem = findColumnProblem(table, columns, { score: max, ...split });
   if (columnProblem) return createTableProblem(columnProblem);
   const findMember = createMemberFinder(listMembers(members));
   const isPercentColumn = /%|percent/i.test(table.header?.[columns.score] ?? '');

@@ -220,3 +220,12 @@ test('an item is published and unpublished', async ({ openApp }) => {
   await device.chooseAction('Class notes', 'Unpublish');
   await expect(device.findButton(/Class notes.*Draft/)).toBeVisible();
 });
+
+test('Back in a chapter goes up one level', async ({ openApp }) => {
+  const { dataset, teacher } = buildContentFixture();
+  const device = await openApp(dataset, teacher, '/content');
+  await device.tapButton(/^Physics/);
+  await device.tapButton(/^Mechanics/);
+  await device.tapButton('Back');
+  await expect(device.findButton('Mechanics 1 topic')).toBeVisible();
+});

@@ -114,3 +114,24 @@ test('Home’s strip follows the banners’ order, switches and dates', async ({
   await device.dragButton('Drag One', 'Drag Two');
   await expect(observer.findButton(/^Banner: /)).toHaveText(['Two', 'One']);
 });
+
+test('an announcement whose reply was lost says so after a restart', async ({ openApp }) => {
+  const { dataset, admin, batch } = buildInstitute();
+  const device = await openApp(
+    dataset,
+    admin,
+    buildPath('AnnouncementForm', { batchId: batch.id, title: 'Holiday' }),
+  );
+  await device.page.route(/runCommand/, async (route) => {
+    if (!route.request().postData()?.includes('sendAnnouncement')) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await device.fillField('Message', 'No classes tomorrow.');
+  await device.tapButton('Send');
+  await device.findText('Could not reach the server').waitFor();
+  await device.page.unrouteAll({ behavior: 'wait' });
+  await device.page.reload();
+  await device.tapButton('Send');
+  await expect(device.findText('Your earlier try went through')).toBeVisible();
+});

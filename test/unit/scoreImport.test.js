@@ -81,3 +81,10 @@ test.each([
     message: expect.stringContaining(cause),
   });
 });
+
+test('refuses a part that is out of another total', () => {
+  expect(readText('Roll,CQ (10),MCQ (5)\n1,8,4', { creative: 15, mcq: 5 })).toMatchObject({
+    rows: [],
+    problems: [{ message: 'The column “CQ (10)” is out of 10, but here it is out of 15' }],
+  });
+});

@@ -34,10 +34,15 @@ function ErrorCount() {
 function RejectionNotice({ form, describeChange }) {
   const { rejection, record } = form;
   if (!rejection || rejection.details?.fieldErrors) return null;
-  if (rejection.code === 'stale' && record) {
-    return <StaleNotice form={form} describeChange={describeChange} />;
-  }
-  return <Notice tone="error" title={rejection.message} />;
+  if (rejection.code !== 'stale') return <Notice tone="error" title={rejection.message} />;
+  if (record) return <StaleNotice form={form} describeChange={describeChange} />;
+  // Only this form knows a new record's id, so an earlier attempt landed and its reply was lost.
+  return (
+    <Notice
+      title="Your earlier try went through"
+      lines={['Close this form, and you will find it in its list.']}
+    />
+  );
 }
 
 /** Lays out a `form` from useRecordForm. */

@@ -5,9 +5,14 @@ import { contentFormSchema } from '@batchslate/functions/domain/schemas/content'
 import { useAction } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { pickUpload } from '../../services/files/pickFiles';
-import { uploadContentFile } from '../../services/saves/contentUploads';
+import { forgetFailedUpload, uploadContentFile } from '../../services/saves/contentUploads';
 
 const NO_SOURCE = { fileKey: null, fileName: null, sizeBytes: 0, videoUrl: null, documentUrl: null };
+
+/** Returns the source fields of `record` if it has a file of `type`. */
+function getStoredFile(record, type) {
+  return record?.fileKey && record.type === type ? pickFields(record, Object.keys(NO_SOURCE)) : {};
+}
 
 export function useContentForm({ record, topicId, order }) {
   const [file, setFile] = useState(null);
@@ -15,11 +20,15 @@ export function useContentForm({ record, topicId, order }) {
   /** An item with a new file is saved as a draft first. Its old file stays until the new one is stored. */
   async function saveThenUpload(fields, save, id) {
     const awaitsUpload = Boolean(fields.fileName) && !fields.fileKey;
-    if (!awaitsUpload) return save();
+    if (!awaitsUpload) {
+      const result = await save();
+      forgetFailedUpload(id);
+      return result;
+    }
     if (!file) throw createFieldError('fileName', 'Choose the file again');
-    const previousSource =
-      record?.fileKey && record.type === fields.type ? pickFields(record, Object.keys(NO_SOURCE)) : {};
-    const result = await save({ fields: { ...fields, ...previousSource, published: false } });
+    const result = await save({
+      fields: { ...fields, ...getStoredFile(record, fields.type), published: false },
+    });
     uploadContentFile({ id, topicId }, { file, shouldPublish: fields.published });
     return result;
   }
@@ -45,29 +54,24 @@ export function useContentForm({ record, topicId, order }) {
   const { setValue, setError, clearErrors, getValues } = form.methods;
   const action = useAction((message) => setError('fileName', { message }));
 
-  function setSourceFile(pickedFile) {
+  function setSource(pickedFile, sourceFields) {
     setFile(pickedFile);
     clearErrors(Object.keys(NO_SOURCE));
-    const values = {
-      ...NO_SOURCE,
-      ...(pickedFile && { fileName: pickedFile.name, sizeBytes: pickedFile.sizeBytes }),
-    };
-    for (const [name, value] of Object.entries(values)) setValue(name, value);
+    for (const [name, value] of Object.entries({ ...NO_SOURCE, ...sourceFields })) setValue(name, value);
   }
 
   async function pickFile() {
     const pickedFile = await pickUpload(getValues('type'));
-    if (pickedFile) setSourceFile(pickedFile);
+    if (pickedFile) setSource(pickedFile, { fileName: pickedFile.name, sizeBytes: pickedFile.sizeBytes });
   }
 
-  /** A typed link moves to the other type's field; a file of the wrong type is dropped. */
+  /** A typed link moves to the other type's field; the stored file belongs only to its own type. */
   function changeType(type) {
     if (type === getValues('type')) return;
     const link = getValues('videoUrl') ?? getValues('documentUrl');
-    setSourceFile(null);
     setValue('type', type);
-    setValue(`${type}Url`, link);
+    setSource(null, link ? { [`${type}Url`]: link } : getStoredFile(record, type));
   }
 
-  return { form, changeType, pickFile: () => action.run(pickFile), removeFile: () => setSourceFile(null) };
+  return { form, changeType, pickFile: () => action.run(pickFile), removeFile: () => setSource(null) };
 }

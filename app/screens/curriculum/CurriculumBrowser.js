@@ -12,6 +12,7 @@ import { RecordList } from '../../components/RecordList';
 import { ReorderableList } from '../../components/ReorderableList';
 import { Toolbar } from '../../components/Screen';
 import { LAYOUT } from '../../constants/theme';
+import { useBackInterception } from '../../hooks/useBackInterception';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useRouteAction } from '../../hooks/useRouteAction';
@@ -47,6 +48,7 @@ function CourseCurriculum({ courseId, onOpenTopic }) {
   const [openedId, setOpenedId] = useState(null);
   const ancestry = listAncestry(nodes, openedId);
   const parentId = ancestry.at(-1)?.id ?? null;
+  useBackInterception(parentId !== null, () => setOpenedId(ancestry.at(-1).parentId));
   const level = getChildLevel(ancestry.at(-1));
   const children = useMemo(() => nodes.filter((node) => node.parentId === parentId), [nodes, parentId]);
   const createFormAction = (label, params) =>

@@ -17,6 +17,9 @@ import { formatQuestionMarks } from '../../utils/formatMarks';
 import { buildOptions } from '../../utils/options';
 import { useTopicQuestions } from './useTopicQuestions';
 
+// Questions often open with the same instructions, so enough is shown to tell them apart.
+const QUESTION_LENGTH = 400;
+
 function useTopicOptions(batchId) {
   const courseId = useDocumentsById('batches').get(batchId)?.courseId;
   const { documents: nodes } = useDocuments('curriculum', courseId ? { courseId } : null);
@@ -34,7 +37,11 @@ function useTopicOptions(batchId) {
 
 /** Lists the chosen questions, then the rest of one topic. `savedItemMarks` keep their saved marks. */
 export function QuestionChooser({ savedItemMarks }) {
-  const [batchId, itemIds, itemMarks] = useWatch({ name: ['batchId', 'itemIds', 'itemMarks'] });
+  const [batchId, itemIds, itemMarks, totalMarks, split] = useWatch({
+    name: ['batchId', 'itemIds', 'itemMarks', 'totalMarks', 'split'],
+  });
+  // What was typed before the first question replaced it.
+  const [paperTotals, setPaperTotals] = useState({ totalMarks: '', split: null });
   const { errors } = useFormState();
   const setValues = useSetFormValues();
   const topicOptions = useTopicOptions(batchId);
@@ -45,12 +52,20 @@ export function QuestionChooser({ savedItemMarks }) {
   function toggleQuestion(id) {
     const nextIds = toggleItem(itemIds, id);
     const nextMarks = buildItemMarks(nextIds, questionsById, { ...savedItemMarks, ...itemMarks });
-    setValues({ itemMarks: nextMarks, itemIds: nextIds, ...getItemTotals(nextMarks) });
+    if (itemIds.length === 0) setPaperTotals({ totalMarks, split });
+    setValues({
+      itemMarks: nextMarks,
+      itemIds: nextIds,
+      ...(nextIds.length > 0 ? getItemTotals(nextMarks) : paperTotals),
+    });
   }
 
   function renderQuestion(id) {
     const item = itemMarks[id] ?? questionsById.get(id);
-    const option = { label: shortenText(item.question), detail: formatQuestionMarks(item) };
+    const option = {
+      label: shortenText((questionsById.get(id) ?? item).question, QUESTION_LENGTH),
+      detail: formatQuestionMarks(item),
+    };
     return (
       <OptionRow
         key={id}

@@ -1,3 +1,4 @@
+import { getEditorId } from '@batchslate/functions/domain/authoredDocuments';
 import { listEnrolledMembers } from '@batchslate/functions/domain/rosters';
 import { findSheet } from '@batchslate/functions/domain/sheets';
 import { formatDate, formatTimestampDate } from '../../utils/formatDates';
@@ -46,7 +47,7 @@ function listRequestRows({ name, phone, batchId, status, reason, createdAt, deci
 }
 
 function listEvaluationRows(evaluation, lookups) {
-  const { batchId, studentId, date, score, parts, remark, evaluatedBy } = evaluation;
+  const { batchId, studentId, date, score, parts, remark } = evaluation;
   const member = lookups.rostersById.get(batchId)?.members[studentId];
   const sheet = findSheet(evaluation, lookups.examSetsById);
   const identity = [getBatchName(lookups, batchId), sheet?.title, member?.roll, member?.name];
@@ -59,7 +60,7 @@ function listEvaluationRows(evaluation, lookups) {
         ...identity,
         ...marks,
         remark,
-        formatStaffName(lookups.staffById, evaluatedBy),
+        formatStaffName(lookups.staffById, getEditorId(evaluation)),
       ],
     },
   ];

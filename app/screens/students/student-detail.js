@@ -58,13 +58,26 @@ function ContactRow({ student: { id, name, phone, guardianPhone, isWaiting } }) 
 
 function Progress({ results: { marks, trend, batchIds, trendBatchId, setTrendBatchId }, batchesById }) {
   const latestRank = trend.findLast(({ rank }) => rank)?.rank;
-  const { concern } = summarizeStudent(marks);
+  // Judged within each batch, as that batch's results are.
+  const concerns = batchIds.map((id) => {
+    const { concern } = summarizeStudent(marks.filter(({ batchId }) => batchId === id));
+    return (
+      concern && (
+        <StatusLine
+          key={id}
+          tone="error"
+          icon="flag-outline"
+          message={joinDetails(batchIds.length > 1 && batchesById.get(id)?.name, concern)}
+        />
+      )
+    );
+  });
   return (
     <>
       <StatTiles
         stats={{ ...listStudentStats(marks), 'Latest rank': latestRank && formatRank(latestRank) }}
       />
-      {concern && <StatusLine tone="error" icon="flag-outline" message={concern} />}
+      {concerns}
       {batchIds.length > 1 && (
         <View style={LAYOUT.wrap}>
           {batchIds.map((id) => (

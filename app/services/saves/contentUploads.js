@@ -51,3 +51,7 @@ export async function uploadContentFile(item, upload) {
     setUpload({ hasFailed: true, fileKey: isRejected ? null : fileKey });
   }
 }
+
+export function forgetFailedUpload(itemId) {
+  if (useUploadStore.getState()[itemId]?.hasFailed) useUploadStore.setState({ [itemId]: null });
+}
