@@ -48,7 +48,7 @@ function FilterSheet({ filters, values, onChange, onClose }) {
           topInset={insets.top}
           onClose={onClose}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[LAYOUT.content, LAYOUT.page, { paddingBottom: insets.bottom + SPACING.lg }]}>
               <AppText role="heading" variant="heading">
                 Filters

@@ -1,20 +1,36 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../constants/colors';
 import { LAYOUT, SHADOWS, SPACING } from '../constants/theme';
+import { KeyboardAvoidingView, KeyboardStickyView } from './keyboard';
 import { ScreenHeader } from './ScreenHeader';
 import { SyncBanner } from './SyncBanner';
 
-/** The frame of every working screen. The body shrinks for the keyboard, so `footer` stays above it. */
-export function Screen({ exit, headerContent, footer, hidesUnsentSaves, children, ...headerProps }) {
+/**
+ * The frame of every working screen, whose `footer` stays above the keyboard. The body shrinks for
+ * that, unless it `isKeyboardAware` and so makes its own room.
+ */
+export function Screen({
+  exit,
+  headerContent,
+  footer,
+  hidesUnsentSaves,
+  isKeyboardAware = false,
+  children,
+  ...headerProps
+}) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoidingView
+      enabled={!isKeyboardAware}
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} exit={exit ?? (isTab ? 'menu' : 'back')}>
         {headerContent}
       </ScreenHeader>
@@ -23,9 +39,13 @@ export function Screen({ exit, headerContent, footer, hidesUnsentSaves, children
         {children}
       </View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <KeyboardStickyView
+          enabled={isKeyboardAware}
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
           <View style={[LAYOUT.content, styles.footerContent]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>
   );

@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 /** The title is shortened because a file name holds 255 bytes, and Bengali takes three a letter. */
 export function buildFileName({ title, date }, extension) {
-  const safeTitle = collapseWhitespace(title.replace(/[\\/:*?"<>|%#]|^\.+/g, ' '));
+  const safeTitle = collapseWhitespace(title.replace(/[\\/:*?"<>|%#^[\]]|^\.+/g, ' '));
   return `${shortenText(safeTitle)} ${date}.${extension}`.trim();
 }
 

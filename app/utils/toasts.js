@@ -1,13 +1,19 @@
 import Toast from 'react-native-toast-message';
+import { announceText } from './announceText';
 
 const WAIT_NOTICE_DELAY_MS = 1000;
 
+function showToast(message, options) {
+  Toast.show({ ...options, text1: message });
+  announceText(message);
+}
+
 export function showSuccessToast(message) {
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+  showToast(message, { type: 'success', visibilityTime: 2500 });
 }
 
 export function showErrorToast(message) {
-  Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });
+  showToast(message, { type: 'error', visibilityTime: 7000 });
 }
 
 /** Resolves as `request` does, and says that the app is waiting if that takes long. */
@@ -15,7 +21,7 @@ export async function showWaitFor(request) {
   let isShown = false;
   const timer = setTimeout(() => {
     isShown = true;
-    Toast.show({ type: 'info', text1: 'Waiting for the server…', autoHide: false });
+    showToast('Waiting for the server…', { type: 'info', autoHide: false });
   }, WAIT_NOTICE_DELAY_MS);
   try {
     return await request;

@@ -5,10 +5,20 @@ export const DAY_MS = 24 * HOUR_MS;
 // Constructing an Intl.DateTimeFormat takes milliseconds on a phone.
 const formattersByTimeZone = new Map();
 
+export function isValidTimeZone(timeZone) {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An old phone may not know a renamed zone, such as Europe/Kyiv. Its own zone is then the nearest. */
 function getFormatter(timeZone) {
   if (!formattersByTimeZone.has(timeZone)) {
     const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: isValidTimeZone(timeZone) ? timeZone : undefined,
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
@@ -19,15 +29,6 @@ function getFormatter(timeZone) {
     formattersByTimeZone.set(timeZone, formatter);
   }
   return formattersByTimeZone.get(timeZone);
-}
-
-export function isValidTimeZone(timeZone) {
-  try {
-    getFormatter(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** Returns the ISO weekday (1 is Monday) of a YYYY-MM-DD `date`. */

@@ -1,6 +1,6 @@
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform, Share } from 'react-native';
+import { Platform, Share, TextInput } from 'react-native';
 import { createLocalPushGateway } from '../../dev/localPushGateway';
 import { addTopic, buildInstitute } from '../factories';
 import { buildPath } from '../support/routeTour';
@@ -44,6 +44,23 @@ test('a score cell asks for a decimal keypad whose Next key leaves it open', asy
     returnKeyType: 'next',
     submitBehavior: 'submit',
   });
+});
+
+test('a focused score is selected at once, and on Android not at a later layout', async () => {
+  renderApp(dataset, teacher, sheetPath);
+  const cell = await screen.findByLabelText('Score for Mitu Das');
+  fireEvent.changeText(cell, '17');
+  fireEvent(cell, 'focus');
+  expect([cell.props.selectTextOnFocus, TextInput.prototype.setSelection.mock.calls]).toEqual(
+    Platform.select({ ios: [true, []], android: [false, [[0, 2]]] }),
+  );
+});
+
+test('Home opens with a time zone that the phone does not know', async () => {
+  const institute = buildInstitute();
+  institute.dataset.institute.timeZone = 'Asia/Renamed';
+  renderApp(institute.dataset, institute.admin);
+  expect(await screen.findByText('Today')).toBeOnTheScreen();
 });
 
 test('the keypad’s Next and the Absent button mark consecutive rows', async () => {

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, TextInput } from 'react-native';
 
 // The first render of a screen also transforms its modules.
 configure({ asyncUtilTimeout: 30000 });
@@ -20,6 +20,7 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // Libraries that ship no working mock.
+TextInput.prototype.setSelection = jest.fn();
 Object.assign(NativeModules, {
   RNCDatePicker: {},
   RNCTimePicker: {},

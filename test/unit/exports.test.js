@@ -56,7 +56,7 @@ test.each([
 });
 
 test('a file name is the title and date, without path characters', () => {
-  expect(buildFileName({ title: '../Class 9/10: results', date: '2027-01-08' }, 'csv')).toBe(
+  expect(buildFileName({ title: '../Class [9/10]: results', date: '2027-01-08' }, 'csv')).toBe(
     'Class 9 10 results 2027-01-08.csv',
   );
 });

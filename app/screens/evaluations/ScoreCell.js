@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { COLORS, TONES } from '../../constants/colors';
-import { RADIUS, SIZE, TEXT_STYLES } from '../../constants/theme';
+import { RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../constants/theme';
 import { formatScore } from '../../utils/formatMarks';
 import { buildCellEdit } from './sheetEntries';
 
@@ -39,8 +39,10 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
 
   function handleFocus() {
     store.setState({ activeCell: { studentId, column } });
-    // In a browser, selectTextOnFocus selects after a timer, which would swallow a fast first digit.
+    // selectTextOnFocus acts after a timer in a browser and at the next layout on Android. Either can
+    // come after the first digit, which the second would then replace.
     if (Platform.OS === 'web') inputRef.current.select();
+    if (Platform.OS === 'android') inputRef.current.setSelection(0, shownText.length);
   }
 
   function handleKeyPress(event) {
@@ -66,7 +68,7 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
       submitBehavior="submit"
       blurOnSubmit={false}
       autoComplete="off"
-      selectTextOnFocus={Platform.OS !== 'web'}
+      selectTextOnFocus={Platform.OS === 'ios'}
       maxFontSizeMultiplier={1.4}
       onChangeText={(text) =>
         store.editRows([[studentId, buildCellEdit(column, text)]], `${studentId}/${column}`)
@@ -91,7 +93,8 @@ const styles = StyleSheet.create({
   cell: {
     minHeight: SIZE.touchTarget,
     padding: 0,
-    textAlign: 'center',
+    // On Android, a swipe that starts on a centered one-line input does not scroll the list.
+    ...Platform.select({ android: { paddingLeft: SPACING.sm }, default: { textAlign: 'center' } }),
     color: COLORS.text,
     backgroundColor: COLORS.field,
     borderRadius: RADIUS.field,
