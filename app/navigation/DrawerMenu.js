@@ -14,7 +14,8 @@ import { useIsWideScreen } from '../hooks/useIsWideScreen';
 import { useInstitute } from '../hooks/useLookups';
 import { useCurrentStaff } from '../hooks/useSession';
 import { joinDetails } from '../utils/formatText';
-import { listModules, openModule } from './modules';
+import { listModules } from './modules';
+import { openModule } from './openModule';
 
 export function DrawerMenu({ navigation, state }) {
   const staff = useCurrentStaff();
@@ -26,7 +27,7 @@ export function DrawerMenu({ navigation, state }) {
 
   function chooseModule(routeName) {
     navigation.closeDrawer();
-    openModule(navigation, routeName);
+    openModule(routeName);
   }
 
   const focusedName = findFocusedRoute(state).name;

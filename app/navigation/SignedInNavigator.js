@@ -10,6 +10,7 @@ import { useIsWideScreen } from '../hooks/useIsWideScreen';
 import { HomeScreen } from '../screens/home/home';
 import { DrawerMenu } from './DrawerMenu';
 import { FloatingTabBar } from './FloatingTabBar';
+import { navigationRef } from './openModule';
 import { Prefetcher } from './Prefetcher';
 import { LINKING, STACK_ROUTES, TAB_ROUTES } from './routes';
 import { RouteScreen } from './RouteScreen';
@@ -64,7 +65,7 @@ export function SignedInNavigator() {
     drawerStyle: styles.drawer,
   };
   return (
-    <NavigationContainer linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer ref={navigationRef} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
       <Drawer.Navigator screenOptions={drawerOptions} drawerContent={(props) => <DrawerMenu {...props} />}>
         <Drawer.Screen name="Main" component={StackNavigator} />
       </Drawer.Navigator>

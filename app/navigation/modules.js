@@ -1,5 +1,5 @@
 import { hasPermission } from '@batchslate/functions/domain/permissions';
-import { STACK_ROUTES, TAB_ROUTES } from './routes';
+import { STACK_ROUTES } from './routes';
 
 /** What the tab bar, the drawer and Home's tiles offer. A module with a `gradient` has a tile. */
 export const MODULES = [
@@ -34,12 +34,4 @@ export function canOpenRoute(staff, routeName) {
 
 export function listModules(staff) {
   return MODULES.filter(({ route }) => canOpenRoute(staff, route));
-}
-
-/** Opens a module from anywhere, going back to it if it is already in the stack. */
-export function openModule(navigation, routeName) {
-  const target = TAB_ROUTES[routeName]
-    ? { screen: 'Tabs', params: { screen: routeName } }
-    : { screen: routeName };
-  navigation.navigate('Main', { ...target, pop: true });
 }

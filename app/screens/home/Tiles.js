@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countEnrolledStudents } from '@batchslate/functions/domain/rosters';
@@ -11,16 +10,16 @@ import { COLORS } from '../../constants/colors';
 import { LAYOUT, RADIUS, SPACING } from '../../constants/theme';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useCurrentStaff } from '../../hooks/useSession';
-import { listModules, openModule } from '../../navigation/modules';
+import { listModules } from '../../navigation/modules';
+import { openModule } from '../../navigation/openModule';
 
 const FOUR_COLUMN_WIDTH = 350;
 
 function Tile({ route, label, icon, gradient, count, columnCount }) {
-  const navigation = useNavigation();
   return (
     <Touchable
       label={count ? `${label}: ${count}` : label}
-      onPress={() => openModule(navigation, route)}
+      onPress={() => openModule(route)}
       style={[styles.cell, { width: `${Math.floor(10000 / columnCount) / 100}%` }]}
     >
       <Gradient name={gradient} style={[LAYOUT.tightStack, styles.tile]}>
