@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { listFieldChanges, mergeEdits } from '@batchslate/functions/domain/fieldChanges';
@@ -9,7 +9,7 @@ import { buildOrigin, getDraftKey, loadFormState } from '../services/saves/formS
 import { discardSaves } from '../services/saves/outbox';
 import { listRejectedRecordSaves, submitRecordSave } from '../services/saves/recordSaves';
 import { SAVE_TYPES } from '../services/saves/saveTypes';
-import { removeDraft, storeDraft } from '../services/storage/drafts';
+import { getDraft, removeDraft, storeDraft } from '../services/storage/drafts';
 import { showErrorToast, showSuccessToast } from '../utils/toasts';
 import { useAction } from './useAction';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -30,6 +30,7 @@ function hasEdits(origin, values) {
  * - defaults: every form value; those of `record` replace them.
  * - noun: names the record to the user, such as "Batch".
  * - fileField: the value that holds a MediaStore key, whose unused file is removed.
+ * - linkedFields: values that make sense only together, so a merge takes them all from one person.
  * - wrapSave(fields, save, id): runs around the save; `save` takes overrides of its input.
  * - onSaved({ id, fields, result }): goes back by default.
  */
@@ -41,6 +42,7 @@ export function useRecordForm({
   noun,
   successMessage = `${noun} saved`,
   fileField,
+  linkedFields = [],
   wrapSave,
   onSaved,
 }) {
@@ -49,6 +51,7 @@ export function useRecordForm({
   const [route] = useState({ name: routeName, params });
   const draftKey = getDraftKey(route);
   const [initialState] = useState(() => loadFormState({ route, record, defaults }));
+  const ownDraftRef = useRef(getDraft(draftKey));
   const [origin, setOrigin] = useState(initialState.origin);
   const [rejection, setRejection] = useState(initialState.rejection);
   const [hasChanges, setHasChanges] = useState(hasEdits(origin, initialState.values));
@@ -68,6 +71,7 @@ export function useRecordForm({
       setHasChanges(isChanged);
       if (!isChanged) return removeDraft(draftKey);
       const draft = { label: buildLabel(noun, values), route, data: { origin: draftOrigin, values } };
+      ownDraftRef.current = draft;
       return storeDraft(draftKey, draft).catch((error) => showErrorToast(error.message));
     },
     [draftKey, noun, route],
@@ -94,6 +98,11 @@ export function useRecordForm({
     if (!rejection || rejection.code) removeFiles(listChangedFiles(getValues(), origin.baseValues));
   });
 
+  /** By the time of a slow reply, the draft may be that of a form opened since. */
+  async function removeOwnDraft() {
+    if (getDraft(draftKey) === ownDraftRef.current) await removeDraft(draftKey);
+  }
+
   async function saveFields(fields) {
     const { id, base, baseValues } = origin;
     const values = { ...getValues() };
@@ -110,14 +119,14 @@ export function useRecordForm({
           values,
           obsoleteFileKeys: listChangedFiles(baseValues, inputOverrides?.fields ?? fields),
         },
-        () => removeDraft(draftKey),
+        removeOwnDraft,
       ).finally(() => setIsSending(false));
     }
 
     setRejection(null);
     const result = await (wrapSave ? wrapSave(fields, save, id) : save());
     if (!result) return;
-    removeDraft(draftKey);
+    removeOwnDraft();
     showSuccessToast(result.isWaiting ? 'Kept on this phone. It will sync by itself.' : successMessage);
     liftLeaveGuard();
     if (!navigation.isFocused()) return;
@@ -130,7 +139,7 @@ export function useRecordForm({
     const nextOrigin = buildOrigin(record, defaults);
     const latest = nextOrigin.baseValues;
     const values = shouldKeepEdits
-      ? mergeEdits({ base: origin.baseValues, edited: getValues(), latest })
+      ? mergeEdits({ base: origin.baseValues, edited: getValues(), latest }, linkedFields)
       : latest;
     reset(values);
     setOrigin(nextOrigin);

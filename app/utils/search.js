@@ -1,14 +1,10 @@
-import { getPhoneKey, PHONE_KEY_LENGTH } from '@batchslate/functions/domain/phones';
+import { getPhoneKey } from '@batchslate/functions/domain/phones';
 import { normalizeText } from '@batchslate/functions/domain/text';
 
-/** A whole phone number matches however it is spaced, and with or without its country code. */
-function listQueryWords(queryText) {
-  const words = normalizeText(queryText)
-    .split(/[ ()-]/)
-    .filter(Boolean);
-  const joinedText = words.join('');
-  const isPhone = /^\+?\d+$/.test(joinedText) && joinedText.length > PHONE_KEY_LENGTH;
-  return isPhone ? [getPhoneKey(joinedText)] : words;
+/** A phone number matches however it is spaced, and with or without its country code. */
+function findPhoneKey(queryText) {
+  const compactText = normalizeText(queryText).replace(/[ ()+-]/g, '');
+  return /^\d{6,}$/.test(compactText) ? getPhoneKey(compactText) : null;
 }
 
 /** `findMatches` returns the `items` whose text contains every word of a query. */
@@ -20,10 +16,13 @@ export function createSearchIndex(items, getSearchText) {
   }
 
   function findMatches(queryText) {
-    const words = listQueryWords(queryText);
+    const words = normalizeText(queryText).split(' ').filter(Boolean);
     if (words.length === 0) return items;
     buildKeys();
-    return items.filter((_, index) => words.every((word) => searchKeys[index].includes(word)));
+    const phoneKey = findPhoneKey(queryText);
+    const isMatch = (key) =>
+      words.every((word) => key.includes(word)) || (phoneKey && key.includes(phoneKey));
+    return items.filter((_, index) => isMatch(searchKeys[index]));
   }
 
   return { buildKeys, findMatches };

@@ -93,10 +93,28 @@ async function declineRequests(context, input) {
   }
 }
 
-/** Gives the requester's login to a Student who has none. If they hold a seat, that settles the request. */
+/** A request for a batch in which `student` already holds a seat is settled by that. */
+async function transferPendingRequests(context, authUserId, { id: studentId, batchIds }) {
+  const requests = await context.listDocuments('joinRequests', [
+    ['authUserId', '==', authUserId],
+    ['status', '==', 'pending'],
+  ]);
+  for (const request of requests) {
+    if (batchIds.includes(request.batchId)) {
+      markAccepted(context, {
+        request,
+        studentId,
+        batch: await context.getDocument('batches', request.batchId),
+      });
+    } else {
+      context.updateDocument('joinRequests', request.id, { studentId });
+    }
+  }
+}
+
+/** Gives the requester's login to a Student who has none. */
 async function linkRequestToStudent(context, { batchId, requestId, studentId }) {
   const {
-    batch,
     requests: [request],
   } = await loadPendingRequests(context, { batchId, requestIds: [requestId] });
   if (isRequestExpired(request, context.now)) throw new DomainError('conflict', EXPIRED_MESSAGE);
@@ -114,8 +132,7 @@ async function linkRequestToStudent(context, { batchId, requestId, studentId }) 
     entityId: studentId,
     summary: `linked ${student.name} to a student-app login`,
   });
-  if (student.batchIds.includes(batchId)) markAccepted(context, { request, batch, studentId });
-  else context.updateDocument('joinRequests', requestId, { studentId });
+  await transferPendingRequests(context, authUserId, student);
 }
 
 export const requestCommands = {

@@ -20,13 +20,20 @@ function isMap(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Applies the edits that turned `base` into `edited` to `latest`. Maps merge key by key; lists are one value. */
-export function mergeEdits({ base, edited, latest }) {
+/** Maps merge key by key; a list is one value. */
+function mergeValue({ base, edited, latest }) {
   if (isSameValue(base, edited)) return latest;
   if (!isMap(edited) || !isMap(latest)) return edited;
   const entries = Object.keys({ ...latest, ...edited }).map((key) => [
     key,
-    mergeEdits({ base: base?.[key], edited: edited[key], latest: latest[key] }),
+    mergeValue({ base: base?.[key], edited: edited[key], latest: latest[key] }),
   ]);
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+/** Applies the edits that turned `base` into `edited` to `latest`. Editing one of `linkedFields` edits them all. */
+export function mergeEdits(versions, linkedFields = []) {
+  const linkedValues = pickFields(versions.edited, linkedFields);
+  const hasLinkedEdit = listFieldChanges(versions.base, linkedValues).length > 0;
+  return { ...mergeValue(versions), ...(hasLinkedEdit && linkedValues) };
 }

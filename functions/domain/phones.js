@@ -1,5 +1,5 @@
 // Short enough to leave out a country code and a trunk zero, which people and spreadsheets drop.
-export const PHONE_KEY_LENGTH = 9;
+const PHONE_KEY_LENGTH = 9;
 
 /** Returns the key that "01700000003", "1700000003" and "+8801700000003" share, or null for no phone. */
 export function getPhoneKey(phone) {

@@ -10,7 +10,7 @@ import { getCodeReference, hashCode, requireActiveStaff } from './signInCodes.js
 
 const { codeLength, codeLifetimeMinutes, codesPerHour, resendIntervalSeconds } = SIGN_IN_LIMITS;
 
-function enforceRequestRate(recentRequestTimes, nowMs) {
+function enforceRequestRate(previous, recentRequestTimes, nowMs) {
   if (recentRequestTimes.length >= codesPerHour) {
     const minuteCount = Math.ceil((recentRequestTimes[0] + HOUR_MS - nowMs) / MINUTE_MS);
     throw new DomainError(
@@ -22,7 +22,10 @@ function enforceRequestRate(recentRequestTimes, nowMs) {
   if (elapsedSeconds < resendIntervalSeconds) {
     const resendAfterSeconds = Math.ceil(resendIntervalSeconds - elapsedSeconds);
     const message = `We just sent a code. Ask again in ${formatCount(resendAfterSeconds, 'second')}.`;
-    throw new DomainError('rate-limited', message, { resendAfterSeconds });
+    throw new DomainError('rate-limited', message, {
+      resendAfterSeconds,
+      isCodeUsable: previous.usedCodeId !== previous.codeId,
+    });
   }
 }
 
@@ -32,7 +35,7 @@ function storeCode(firestore, reference, code) {
     const previous = (await transaction.get(reference)).data();
     const nowMs = Date.now();
     const recentRequestTimes = (previous?.requestTimes ?? []).filter((time) => time > nowMs - HOUR_MS);
-    enforceRequestRate(recentRequestTimes, nowMs);
+    enforceRequestRate(previous, recentRequestTimes, nowMs);
     const salt = randomUUID();
     transaction.set(reference, {
       codeId: randomUUID(),

@@ -32,6 +32,7 @@ async function consumeCode(firestore, email, code) {
   }
   await dailyAttempt.delete();
   if (!(await claimAttempt(firestore, `${stored.codeId}_used`, 1))) throw createExpiredError();
+  await reference.update({ usedCodeId: stored.codeId });
 }
 
 export async function verifyCode({ firestore, auth }, { data }) {

@@ -65,12 +65,16 @@ test('a course is saved with its details, facilities, subjects and cover', async
   }
 });
 
-test('an enrollment deadline after the start is a field error', async ({ openApp }) => {
+test('an enrollment deadline after the start is a field error, until the start moves', async ({
+  openApp,
+}) => {
   const { dataset, admin, course } = buildInstitute();
   const device = await openApp(dataset, admin, buildPath('CourseForm', { courseId: course.id }));
   await device.fillField('Enrollment deadline', dataset.getDate(31));
   await device.tapButton('Save course');
   await expect(device.findRole('alert')).toHaveText('The deadline must be on or before the start date');
+  await device.fillField('Start date', dataset.getDate(31));
+  await expect(device.findRole('alert')).toBeHidden();
 });
 
 test('deleting a course in use says what uses it', async ({ openApp }) => {

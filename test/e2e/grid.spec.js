@@ -197,7 +197,7 @@ test('Absent after the last row changes no score', async ({ openApp }) => {
   const { dataset, teacher, path, findCell } = buildSheetFixture({ studentCount: 1 });
   const device = await openApp(dataset, teacher, path);
   await findCell(device, 1).pressSequentially('12\n');
-  await device.tapButton('Absent');
+  await device.findButton('Absent').click({ clickCount: 3 });
   await expect(findCell(device, 1)).toHaveValue('12');
 });
 

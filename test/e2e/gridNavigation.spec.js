@@ -1,4 +1,5 @@
 import { buildGeneralSheet } from '@batchslate/functions/domain/sheets';
+import { runCommand } from '../support/backend.js';
 import { buildPath } from '../support/routeTour.js';
 import { expect, test } from './fixtures.js';
 import { buildSheetFixture, saveSheet } from './sheetFixture.js';
@@ -52,4 +53,21 @@ test('a long title leaves the active cell in view above the keypad', async ({ op
   await device.tapButton('Next');
   await expect(findCell(device, 1)).toBeInViewport({ ratio: 1 });
   await device.expectAccessible('GridKeypad');
+});
+
+test('the scores typed for a deleted test can be pasted into another sheet', async ({ openApp }) => {
+  const { dataset, admin, teacher, batch, sheet, path, findCell } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, path);
+  await findCell(device, 2).fill('17');
+  await runCommand(admin, 'deleteExamSet', { id: sheet.id });
+  await device.findButton('Copy scores').waitFor();
+  await device.expectAccessible('MissingSheet');
+  await device.tapButton('Copy scores');
+  await device.findText('Scores copied').waitFor();
+  const copiedText = await device.page.evaluate(() => navigator.clipboard.readText());
+  await device.page.goto(buildPath('Sheet', { batchId: batch.id, date: dataset.today }));
+  await device.chooseAction('General evaluation', 'Paste or import scores');
+  await device.fillField('Paste cells', copiedText);
+  await device.tapButton('Fill in 1 score');
+  await expect(findCell(device, 2)).toHaveValue('17');
 });

@@ -77,3 +77,11 @@ test('a sign-in that stalls after the code can be started again', async ({ openA
   await device.tapButton('Start again');
   await expect(device.findField('E-mail')).toHaveValue(admin.email);
 });
+
+test('asking again just after a code was used says how long to wait', async ({ openApp }) => {
+  const { dataset, admin } = buildInstitute();
+  await openApp(dataset, admin);
+  const secondDevice = await openApp(dataset);
+  await secondDevice.requestCode(admin.email);
+  await expect(secondDevice.findRole('alert')).toContainText('Ask again in');
+});

@@ -62,3 +62,15 @@ test('a slow delete says that it waits, and its reply closes no other screen', a
   await device.findText(/^Deleted$/).waitFor();
   await expect(device.findRole('heading', 'Courses')).toBeVisible();
 });
+
+test('a slow reply leaves the draft of the next form alone', async ({ openApp }) => {
+  const { device, releaseCommand } = await openWithHeldCommand(openApp, 'saveBatch');
+  await saveRoom(device, 'Lab');
+  await device.tapButton('Cancel');
+  await device.tapButton('Edit batch');
+  await device.fillField('Name', 'Typed next');
+  releaseCommand();
+  await expect.poll(() => device.readStorage()).not.toContain('/outbox/');
+  await device.page.reload();
+  await expect(device.findField('Name')).toHaveValue('Typed next');
+});

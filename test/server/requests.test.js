@@ -131,3 +131,19 @@ test('the schedule expires only requests older than 30 days', async () => {
     { status: 'pending' },
   ]);
 });
+
+test('linking from one request settles the same student’s request for their own batch', async () => {
+  const { admin, batch, otherBatch, students } = await storeInstitute(
+    { studentCount: 1 },
+    ({ dataset, course }) => ({ otherBatch: dataset.addBatch(course) }),
+  );
+  const uid = randomUUID();
+  const ownRequest = await sendJoinRequest(batch, { uid });
+  const { requestId } = await sendJoinRequest(otherBatch, { uid });
+  await runCommand(admin, 'linkRequestToStudent', {
+    batchId: otherBatch.id,
+    requestId,
+    studentId: students[0].id,
+  });
+  expect(await readDocument('joinRequests', ownRequest.requestId)).toMatchObject({ status: 'accepted' });
+});

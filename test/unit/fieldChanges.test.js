@@ -43,3 +43,13 @@ test('where both changed a value, the edit wins', () => {
     days: [2],
   });
 });
+
+test('linked fields all come from the person who edited one of them', () => {
+  const edited = { options: ['Joule', 'Watt', 'Newton'], correctIndex: 2 };
+  const versions = {
+    base: { ...edited, correctIndex: 1 },
+    edited,
+    latest: { options: ['Watt', 'Newton'], correctIndex: 0 },
+  };
+  expect(mergeEdits(versions, ['options', 'correctIndex'])).toEqual(edited);
+});

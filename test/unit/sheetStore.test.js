@@ -59,3 +59,14 @@ test('a digit typed while a save is being stored stays, on top of that save', ()
   store.clearSubmitted(submittedEntries, { saveId: 'first', savedStudentIds: ['mitu'] });
   expect(store.getState().entries).toMatchObject({ mitu: { score: '15', base: { saveId: 'first' } } });
 });
+
+test('keeping my remark in a conflict keeps the colleague’s score', () => {
+  const store = createStore();
+  store.editRows([['mitu', { remark: 'Neat work' }]]);
+  deliverScore(store, 17, 1);
+  store.resolveConflicts(['mitu'], { shouldKeepMine: true });
+  expect(store.getRow('mitu')).toMatchObject({
+    hasConflict: false,
+    values: { score: 17, remark: 'Neat work' },
+  });
+});

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { TextField } from './TextField';
 
-/** Connects `component` (a TextField by default) to the form value `name`. */
-export function FormField({ name, component: Component = TextField, ...props }) {
-  const { field, fieldState } = useController({ name });
+/** Connects `component` (a TextField by default) to the form value `name`. A change also revalidates `pairedName`. */
+export function FormField({ name, pairedName, component: Component = TextField, ...props }) {
+  const { field, fieldState } = useController({ name, rules: { deps: pairedName } });
   return (
     <Component
       ref={field.ref}

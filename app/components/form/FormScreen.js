@@ -6,6 +6,7 @@ import { formatCount } from '@batchslate/functions/domain/text';
 import { COLORS } from '../../constants/colors';
 import { LAYOUT, SIZE } from '../../constants/theme';
 import { usePictureUploadStore } from '../../stores/uploadStore';
+import { announceText } from '../../utils/announceText';
 import { ActionMenu } from '../ActionMenu';
 import { ButtonRow } from '../ButtonRow';
 import { KeyboardAwareScrollView } from '../keyboard';
@@ -21,14 +22,11 @@ const FOOTER_CLEARANCE = SIZE.field * 2;
 /** The field with the error may be scrolled out of view. */
 function ErrorCount() {
   const errorCount = Object.keys(useFormState().errors).length;
-  if (errorCount === 0) return null;
-  return (
-    <StatusLine
-      tone="error"
-      icon="alert-circle-outline"
-      message={`Not saved: ${formatCount(errorCount, 'field')} to fix`}
-    />
-  );
+  const message = errorCount > 0 && `Not saved: ${formatCount(errorCount, 'field')} to fix`;
+  useEffect(() => {
+    if (message) announceText(message);
+  }, [message]);
+  return message && <StatusLine tone="error" icon="alert-circle-outline" message={message} />;
 }
 
 function RejectionNotice({ form, describeChange }) {
@@ -36,12 +34,18 @@ function RejectionNotice({ form, describeChange }) {
   if (!rejection || rejection.details?.fieldErrors) return null;
   if (rejection.code !== 'stale') return <Notice tone="error" title={rejection.message} />;
   if (record) return <StaleNotice form={form} describeChange={describeChange} />;
-  // Only this form knows a new record's id, so an earlier attempt landed and its reply was lost.
+  // Only this form's draft knows a new record's id, so an earlier attempt has landed.
   return (
     <Notice
       title="Your earlier try went through"
-      lines={['Close this form, and you will find it in its list.']}
-    />
+      lines={['It is in its list, as it was then. What you changed since is not saved.']}
+    >
+      <LabelButton
+        variant="plain"
+        label="Keep this as a second one"
+        onPress={() => form.reloadRecord({ shouldKeepEdits: true })}
+      />
+    </Notice>
   );
 }
 
@@ -86,6 +90,7 @@ export function FormScreen({
         actions={<ActionMenu variant="translucent" title={title} actions={menuActions} />}
         footer={footer}
         hidesUnsentSaves
+        isKeyboardAware
       >
         <KeyboardAwareScrollView
           ref={scrollRef}

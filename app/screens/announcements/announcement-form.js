@@ -27,7 +27,7 @@ export function AnnouncementFormScreen({ batchId, title = '', body = '' }) {
     <FormScreen form={form} title="New announcement" submitLabel="Send">
       <FormField name="title" label="Title" countLimit={LIMITS.announcementTitleLength} />
       <FormField name="body" label="Message" multiline countLimit={LIMITS.announcementBodyLength} />
-      {canAnnounceToAll && (
+      {(canAnnounceToAll || audience === 'all') && (
         <FormField name="audience" label="Audience" component={SegmentedField} labels={AUDIENCE_LABELS} />
       )}
       {audience === 'batches' && (

@@ -48,7 +48,7 @@ function BannerForm({ record }) {
       {kind === 'course' && <FormField name="courseId" label="Course" component={CourseField} />}
       {kind === 'ad' && <FormField name="linkUrl" label="Link" component={LinkField} />}
       <FieldPair>
-        <FormField name="activeFrom" label="First day" component={DateField} />
+        <FormField name="activeFrom" pairedName="activeTo" label="First day" component={DateField} />
         <FormField name="activeTo" label="Last day" component={DateField} />
       </FieldPair>
       <FormField name="active" label="Active" component={SwitchField} />

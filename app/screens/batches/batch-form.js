@@ -81,6 +81,7 @@ function BatchForm({ record, defaults }) {
     noun: 'Batch',
     record,
     defaults,
+    linkedFields: ['startTime', 'endTime'],
     wrapSave: checkAndSave,
     onSaved: openDetail,
   });

@@ -49,6 +49,7 @@ export function useContentForm({ record, topicId, order }) {
       ...NO_SOURCE,
     },
     fileField: 'fileKey',
+    linkedFields: ['type', ...Object.keys(NO_SOURCE)],
     wrapSave: saveThenUpload,
   });
   const { setValue, setError, clearErrors, getValues } = form.methods;

@@ -55,7 +55,7 @@ function CourseForm({ record }) {
     <FormScreen form={form} title={record ? 'Edit course' : 'New course'} submitLabel="Save course">
       <FormField name="title" label="Title" autoCapitalize="words" />
       <FieldPair>
-        <FormField name="startDate" label="Start date" component={DateField} />
+        <FormField name="startDate" pairedName="enrollDeadline" label="Start date" component={DateField} />
         <FormField name="enrollDeadline" label="Enrollment deadline" component={DateField} />
       </FieldPair>
       <FormField name="status" label="Status" component={SegmentedField} labels={COURSE_STATUS_LABELS} />

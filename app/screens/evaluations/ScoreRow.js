@@ -14,12 +14,16 @@ import { formatShortDate } from '../../utils/formatDates';
 import { formatResult } from '../../utils/formatMarks';
 import { formatStaffName, joinDetails } from '../../utils/formatText';
 import { ScoreCell } from './ScoreCell';
+import { parseEntry, rebaseEntry } from './sheetEntries';
 
 function ConflictChoice({ store, studentId, staffById }) {
   const { entry, evaluation, values, isLocked } = useStore(store, (state) =>
     store.selectRow(state, studentId),
   );
-  const ownText = values.error ? joinDetails(entry.score, entry.creative, entry.mcq) : formatResult(values);
+  const ownValues = isLocked ? values : parseEntry(rebaseEntry(entry, evaluation), store.getState().sheet);
+  const ownText = ownValues.error
+    ? joinDetails(entry.score, entry.creative, entry.mcq)
+    : formatResult(ownValues);
   const resolveConflict = (shouldKeepMine) => store.resolveConflicts([studentId], { shouldKeepMine });
   return (
     <View style={LAYOUT.wrap}>

@@ -8,6 +8,7 @@ import { useRoster } from '../../hooks/useRosters';
 import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';
+import { MissingSheet } from './MissingSheet';
 import { ScoreGrid } from './ScoreGrid';
 import { ScoreImport } from './ScoreImport';
 import { getSheetQuery } from './sheetKeys';
@@ -81,6 +82,9 @@ export function SheetScreen({ batchId, examSetId, date }) {
     () => (examSet.document ? buildExamSheet(examSet.document) : buildGeneralSheet({ batchId, date })),
     [examSet.document, batchId, date],
   );
+  if (examSet.status === 'missing' && roster.document) {
+    return <MissingSheet sheet={{ batchId, id: examSetId }} roster={roster.document} />;
+  }
   const link = {
     status: examSetId || isValidDate(date) ? 'ready' : 'missing',
     isRestoring: evaluations.isRestoring,

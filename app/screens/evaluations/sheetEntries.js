@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { AUTHORED_TYPES, canEditAuthoredDocument } from '@batchslate/functions/domain/authoredDocuments';
-import { pickFields } from '@batchslate/functions/domain/fieldChanges';
+import { mergeEdits, pickFields } from '@batchslate/functions/domain/fieldChanges';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { ABSENT_SCORE, BLANK_SCORE, parseParts, parseScore } from '@batchslate/functions/domain/scores';
 import { getBaseVersion, matchesBaseVersion } from '@batchslate/functions/domain/versions';
@@ -31,7 +31,18 @@ export function buildCellEdit(column, text) {
   return column === 'score' ? { score: text, creative: '', mcq: '' } : { [column]: text, score: '' };
 }
 
-function parseEntry(entry, { split, totalMarks }) {
+/** Puts `entry` on top of a colleague's `evaluation`, whose marks or remark stay if the entry left them alone. */
+export function rebaseEntry(entry, evaluation) {
+  const baseValues = evaluation.history?.find(({ saveId, at }) =>
+    matchesBaseVersion({ saveId, updatedAt: at }, entry.base),
+  );
+  const latest = buildEntry(evaluation);
+  const versions = { base: buildEntry(baseValues), edited: entry, latest };
+  const isBaseKnown = Boolean(baseValues) || !entry.base;
+  return { ...(isBaseKnown ? mergeEdits(versions, Object.keys(ABSENT_EDIT)) : entry), base: latest.base };
+}
+
+export function parseEntry(entry, { split, totalMarks }) {
   const remark = entry.remark.trim();
   if (remark.length > LIMITS.remarkLength) {
     return { error: `A remark has at most ${LIMITS.remarkLength} characters` };

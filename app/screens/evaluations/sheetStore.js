@@ -1,8 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand';
 import { isEntered } from '@batchslate/functions/domain/results';
-import { getBaseVersion } from '@batchslate/functions/domain/versions';
-import { buildEntry, createRowSelector } from './sheetEntries';
+import { buildEntry, createRowSelector, rebaseEntry } from './sheetEntries';
 
 const UNDO_DEPTH = 100;
 
@@ -72,7 +71,7 @@ export function createSheetStore(context, initialEntries = {}) {
   function resolveConflicts(studentIds, { shouldKeepMine }) {
     const entries = { ...store.getState().entries };
     for (const { studentId, entry, evaluation, isLocked } of studentIds.map(getRow)) {
-      if (shouldKeepMine && !isLocked) entries[studentId] = { ...entry, base: getBaseVersion(evaluation) };
+      if (shouldKeepMine && !isLocked) entries[studentId] = rebaseEntry(entry, evaluation);
       else if (!shouldKeepMine) delete entries[studentId];
     }
     replaceEntries(entries);

@@ -12,6 +12,7 @@ function createCellFocus(store, listRef, layoutRef) {
   const inputsByKey = new Map();
   // A cell that is scrolled or filtered out of the list takes the focus when it mounts.
   let awaitedCell = null;
+  let hasReachedEnd = false;
 
   function scrollToRow(studentId) {
     const index = layoutRef.current.members.findIndex(({ id }) => id === studentId);
@@ -48,7 +49,12 @@ function createCellFocus(store, listRef, layoutRef) {
   /** Moves `step` (1 or -1) rows, past those that this person cannot edit. */
   function moveToRow(step, column = store.getState().activeCell?.column) {
     const { members, columns } = layoutRef.current;
-    const activeIndex = members.findIndex(({ id }) => id === store.getState().activeCell?.studentId);
+    const { activeCell } = store.getState();
+    // Past the last row nothing is active, and one tap too many must not start again at the first.
+    const activeIndex =
+      !activeCell && hasReachedEnd
+        ? members.length
+        : members.findIndex(({ id }) => id === activeCell?.studentId);
     const candidates =
       step > 0 ? members.slice(activeIndex + 1) : members.slice(0, Math.max(0, activeIndex)).reverse();
     const editableRows = candidates.map(({ id }) => store.getRow(id)).filter((row) => !row.isLocked);
@@ -56,6 +62,7 @@ function createCellFocus(store, listRef, layoutRef) {
       (activeIndex < 0 && editableRows.find(({ values }) => values.status === 'blank')) || editableRows[0];
     if (row) focusCell({ studentId: row.studentId, column: columns.includes(column) ? column : columns[0] });
     else if (step > 0) {
+      hasReachedEnd = true;
       Keyboard.dismiss();
       store.setState({ activeCell: null });
     }
@@ -70,8 +77,17 @@ function createCellFocus(store, listRef, layoutRef) {
     else moveToRow(1, columns[0]);
   }
 
-  const revealAwaitedCell = () => awaitedCell && scrollToRow(awaitedCell.studentId);
-  return { focusCell, registerInput, moveToRow, moveToNextCell, revealAwaitedCell };
+  function handleListChange() {
+    hasReachedEnd = false;
+    // Absent acts on the active row, so a row that is no longer listed must not stay active.
+    const { activeCell } = store.getState();
+    if (activeCell && !layoutRef.current.members.some(({ id }) => id === activeCell.studentId)) {
+      store.setState({ activeCell: null });
+    }
+    if (awaitedCell) scrollToRow(awaitedCell.studentId);
+  }
+
+  return { focusCell, registerInput, moveToRow, moveToNextCell, handleListChange };
 }
 
 /** Moves the keyboard focus among the cells of `members` × `columns` without closing the keypad. */
@@ -83,14 +99,7 @@ export function useCellFocus(store, members, columns) {
   useLayoutEffect(() => {
     layoutRef.current = { members, columns };
   }, [members, columns]);
-  useEffect(() => {
-    // Absent acts on the active row, so a row that is no longer listed must not stay active.
-    const { activeCell } = store.getState();
-    if (activeCell && !members.some(({ id }) => id === activeCell.studentId)) {
-      store.setState({ activeCell: null });
-    }
-    focus.revealAwaitedCell();
-  }, [store, focus, members]);
+  useEffect(() => focus.handleListChange(), [focus, members]);
 
   return { listRef, focus };
 }

@@ -105,3 +105,10 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
 
   return { store, save: useCallback(() => run(() => saveChangedRows(store, label)), [run, store, label]) };
 }
+
+/** Returns the entries of a sheet that are only on this phone, in its draft or in the outbox. */
+export function useUnsentEntries(sheet) {
+  const saves = useOutboxStore(useShallow((state) => listSheetSaves(state.saves, sheet)));
+  const draft = useDraftStore((state) => state.draftsByKey[getSheetDraftKey(sheet)]);
+  return restoreEntries(saves, draft?.data.entries ?? {});
+}

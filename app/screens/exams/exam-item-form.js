@@ -15,6 +15,7 @@ function ExamItemForm({ record, topicId }) {
     schema: examItemFieldsSchema,
     noun: 'Question',
     record,
+    linkedFields: ['type', 'options', 'correctIndex'],
     defaults: { topicId, type: 'mcq', question: '', options: ['', ''], correctIndex: null, marks: 1 },
   });
   const type = useWatch({ control: form.methods.control, name: 'type' });

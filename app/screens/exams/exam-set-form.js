@@ -32,6 +32,7 @@ function ExamSetForm({ record, batchId = '' }) {
     noun: 'Test',
     record,
     defaults: { title: '', batchId, date, itemIds: [], itemMarks: {}, totalMarks: '', split: null },
+    linkedFields: ['itemIds', 'itemMarks', 'totalMarks', 'split'],
     // The server builds `itemMarks` itself; this copy shows while the save is queued.
     wrapSave: (fields, save) =>
       save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } }),

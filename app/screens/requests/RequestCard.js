@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LIMITS } from '@batchslate/functions/domain/limits';
-import { findRequestBlocker } from '@batchslate/functions/domain/requests';
+import { findRequestBlocker, isRequestExpired } from '@batchslate/functions/domain/requests';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -71,7 +71,7 @@ function PendingRequestCard({ request }) {
         )
       }
     >
-      <LinkOffer request={request} matches={matches} />
+      {!isRequestExpired(request, now) && <LinkOffer request={request} matches={matches} />}
       {reason !== null && !isDeclining && reasonField}
       <ButtonRow>
         <LabelButton

@@ -39,7 +39,7 @@ export function useSignIn() {
   async function requestCode() {
     const { resendAfterSeconds } = await callFunction('requestCode', { email }).catch((requestError) => {
       // A code sent moments ago is still valid, so the person can go on and enter it.
-      if (requestError.details?.resendAfterSeconds) return requestError.details;
+      if (requestError.details?.isCodeUsable) return requestError.details;
       throw requestError;
     });
     startCountdown(resendAfterSeconds);

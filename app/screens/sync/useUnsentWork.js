@@ -16,7 +16,7 @@ const RETRYABLE_CODES = ['server-error', 'forbidden', 'not-authorized'];
 
 /** The saves of one record or sheet build on each other, so they are listed and discarded together. */
 function getRecordKey({ name, input }) {
-  return `${name}/${input.id ?? getSheetId(input)}`;
+  return [name, input.batchId, input.id ?? getSheetId(input)].join();
 }
 
 function describeSize(recordSaves) {

@@ -4,7 +4,7 @@ import { mergeDocuments, resolveQuery } from './resolveQuery';
 
 // Pages double, so that progress shows early and a long table still takes few round trips.
 const FIRST_PAGE_SIZE = 500;
-const MAX_PAGE_SIZE = 8000;
+const MAX_PAGE_SIZE = 4000;
 
 export async function fetchDocuments(name, params = {}) {
   const subqueries = resolveQuery(getCurrentStaff(), name, params);
