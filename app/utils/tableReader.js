@@ -11,6 +11,7 @@ import { findHeaderIndex } from './tableColumns.js';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROW_COUNT = 50;
 const MAX_ROW_COUNT = LIMITS.rosterMembers + SAMPLE_ROW_COUNT;
+const RULED_OR_EMPTY_LINE = /^[ `*=_-]*$/;
 const ENCODING_MESSAGE = 'Save the file as CSV UTF-8, or paste the cells';
 // Zero-width space, direction marks and byte-order mark. Joiners stay: Indic scripts need them.
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
@@ -59,7 +60,7 @@ function parseRows(text) {
         throw new DomainError('invalid', `Row ${rowNumber} has a quotation mark that is out of place`);
       }
       const cells = data.map((cell) => unescapeFormula(collapseWhitespace(cell)));
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      if (!RULED_OR_EMPTY_LINE.test(cells.join(''))) rows.push({ rowNumber, cells });
       if (rows.length > MAX_ROW_COUNT) {
         throw new DomainError(
           'invalid',

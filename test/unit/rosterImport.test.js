@@ -47,6 +47,7 @@ describe('readRoster', () => {
       'Md. Rahim, Jr\nKarim\nSumi',
       [{ name: 'Md. Rahim, Jr' }, { name: 'Karim' }, { name: 'Sumi' }],
     ],
+    ['a ruled line', 'Name\n-----\nMitu Das', [{ name: 'Mitu Das' }]],
     ['pasted cells without headings', '1\tMitu Das\t01700000001', [MITU]],
     [
       'a header repeated on each page',
