@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT, SIZE, SPACING } from '../constants/theme';
 import { AddButton } from './AddButton';
@@ -28,7 +28,14 @@ export function RecordList({
 }) {
   // Rows fade in when the screen opens, not when a search or a filter brings them back.
   const [openedAt] = useState(Date.now);
-  const isOpening = Date.now() - openedAt < OPENING_PERIOD_MS;
+  const renderCell = useCallback(
+    ({ item, index }) => (
+      <FadeIn index={Date.now() - openedAt < OPENING_PERIOD_MS ? index : Infinity} style={LIST_STYLES.cell}>
+        {renderItem(item)}
+      </FadeIn>
+    ),
+    [openedAt, renderItem],
+  );
   const unreadyQuery = findUnreadyQuery(queries);
   const isIncomplete = queries.some(
     (query) => query.isPartial || (query.status === 'unavailable' && items.length > 0),
@@ -50,11 +57,7 @@ export function RecordList({
     <View style={LAYOUT.fill}>
       <VirtualList
         data={unreadyQuery && unreadyQuery.status !== 'unavailable' ? [] : items}
-        renderItem={({ item, index }) => (
-          <FadeIn index={isOpening ? index : Infinity} style={LIST_STYLES.cell}>
-            {renderItem(item)}
-          </FadeIn>
-        )}
+        renderItem={renderCell}
         ListHeaderComponent={listHeader || null}
         ListEmptyComponent={unreadyQuery ? <QueryState query={unreadyQuery} /> : emptyState}
         ListFooterComponent={

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { sortByText } from '@batchslate/functions/domain/collections';
 import { listInstructorIds } from '@batchslate/functions/domain/schedule';
 import { formatCount, formatNumber } from '@batchslate/functions/domain/text';
@@ -55,6 +55,18 @@ export function BatchListScreen() {
   const search = useSearch(filteredBatches, getBatchSearchText);
   const activeCount = batches.documents.filter((batch) => batch.status === 'active').length;
   const hasBatches = batches.documents.length > 0;
+  const renderBatch = useCallback(
+    (batch) => (
+      <BatchCard
+        batch={batch}
+        courseTitle={coursesById.get(batch.courseId)?.title}
+        listBadges={listBadges}
+        staffById={staffById}
+        weekStartsOn={weekStartsOn}
+      />
+    ),
+    [coursesById, listBadges, staffById, weekStartsOn],
+  );
 
   return (
     <Screen
@@ -77,15 +89,7 @@ export function BatchListScreen() {
           message: canManage ? 'No batches yet. Add your first one.' : 'No batch is assigned to you yet.',
         }}
         addAction={canManage && { label: 'Add batch', onPress: () => navigation.navigate('BatchForm') }}
-        renderItem={(batch) => (
-          <BatchCard
-            batch={batch}
-            courseTitle={coursesById.get(batch.courseId)?.title}
-            listBadges={listBadges}
-            staffById={staffById}
-            weekStartsOn={weekStartsOn}
-          />
-        )}
+        renderItem={renderBatch}
       />
     </Screen>
   );

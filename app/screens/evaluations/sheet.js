@@ -66,7 +66,6 @@ function Sheet({ sheet, batch, roster, evaluations }) {
       sheet={sheet}
       subtitle={joinDetails(batch.name, !sheet.examSetId && formatShortDate(sheet.date), maximum)}
       members={members}
-      evaluations={evaluations}
       onSave={save}
       onChangeView={setView}
     />

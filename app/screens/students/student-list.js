@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { formatCount, formatNumber } from '@batchslate/functions/domain/text';
 import { FilterChips, SearchAndFilterBar } from '../../components/Filters';
 import { RecordList } from '../../components/RecordList';
@@ -39,6 +39,15 @@ export function StudentListScreen() {
   }, [directory, enrolledStudents, canEnroll, courseId, batchId, batchesById]);
   const search = useSearch(students, getStudentSearchText);
   const isFiltered = Boolean(courseId || batchId || search.searchText);
+  const renderStudent = useCallback(
+    (student) => (
+      <StudentRow
+        student={student}
+        detail={joinDetails(describeEnrollments(student, batchesById), student.phone)}
+      />
+    ),
+    [batchesById],
+  );
 
   return (
     <Screen
@@ -66,12 +75,7 @@ export function StudentListScreen() {
           message: 'No students yet. They appear here once they are in a batch.',
         }}
         addAction={canEnroll && { label: 'Add student', onPress: () => setIsAdding(true) }}
-        renderItem={(student) => (
-          <StudentRow
-            student={student}
-            detail={joinDetails(describeEnrollments(student, batchesById), student.phone)}
-          />
-        )}
+        renderItem={renderStudent}
       />
       {isAdding && (
         <SeatPicker
