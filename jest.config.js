@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@exodus',
   '@?firebase',
+  'p-timeout',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
 
@@ -18,7 +19,7 @@ function defineNodeProject(name, options) {
     testEnvironment: 'node',
     testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
     modulePathIgnorePatterns: ['<rootDir>/.local'],
-    transformIgnorePatterns: ['/node_modules/(?!@exodus/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(@exodus|p-timeout)/)'],
     transform: {
       '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
     },

@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebase } from '../../app/services/firebase/createFirebase';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports';
@@ -13,6 +14,7 @@ export function connectToEmulators(appOrigin) {
   const firebase = createFirebase({ projectId: PROJECT_ID, apiKey: 'local' });
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFirestoreLiteEmulator(firebase.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return firebase;
 }

@@ -162,10 +162,8 @@ test('200 of one’s own rows go as one write batch, with no function call', asy
     requests.push({ url: request.url(), body: request.postData() ?? '' }),
   );
   await saveSheet(device);
-  const writeMessages = requests
-    .flatMap(({ body }) => [...new URLSearchParams(body).values()])
-    .filter((value) => value.includes('"writes"'));
-  expect(writeMessages.map((message) => JSON.parse(message).writes.length)).toEqual([200]);
+  const commits = requests.filter(({ url }) => url.includes('documents:commit'));
+  expect(commits.map(({ body }) => JSON.parse(body).writes.length)).toEqual([200]);
   expect(requests.filter(({ url, body }) => url.endsWith('runCommand') && !body.includes('"ping"'))).toEqual(
     [],
   );

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { ensureLiveQuery, stopLiveQueries } from '../../app/services/reads/liveQueries.js';
 import { QUERIES } from '../../app/services/reads/queries.js';
@@ -20,9 +21,15 @@ import { waitUntil } from '../support/waitUntil.js';
 /** Runs the app's real session, reads and outbox without screens, signed in as `staff`. */
 export async function startHeadlessApp(staff, ports) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'local' }, 'headless');
-  const firebase = { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
+  const firebase = {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    firestoreLite: liteSdk.getFirestore(app),
+    functions: getFunctions(app),
+  };
   connectAuthEmulator(firebase.auth, `http://${LOOPBACK_HOST}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, ports.firestore);
+  liteSdk.connectFirestoreEmulator(firebase.firestoreLite, LOOPBACK_HOST, ports.firestore);
   connectFunctionsEmulator(firebase.functions, LOOPBACK_HOST, ports.functions);
   await signInWithCustomToken(firebase.auth, await backend.auth.createCustomToken(staff.id));
   registerServices({ firebase });
@@ -47,7 +54,7 @@ export async function startHeadlessApp(staff, ports) {
       handleNetworkChange({ isConnected });
     },
 
-    /** Drops everything in memory, Firestore's own write queue included. Storage stays. */
+    /** Drops everything in memory. Storage stays. */
     async kill() {
       stopSession();
       stopLiveQueries();

@@ -1,4 +1,4 @@
-import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/app';
 import { randomUUID } from 'node:crypto';
 import { buildGeneralSheet, getEvaluationId } from '@batchslate/functions/domain/sheets';
 import { getBaseVersion } from '@batchslate/functions/domain/versions';

@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase/firestore';
+import { Timestamp as LiteTimestamp } from 'firebase/firestore/lite';
 
 function mapChildren(value, convertChild) {
   if (Array.isArray(value)) return value.map(convertChild);
@@ -10,11 +11,13 @@ function mapChildren(value, convertChild) {
 
 /** Replaces each Timestamp with `{ seconds, nanoseconds }`, which survives JSON at full precision. */
 export function convertToPlainData(value) {
-  if (value instanceof Timestamp) return { seconds: value.seconds, nanoseconds: value.nanoseconds };
+  if (value instanceof Timestamp || value instanceof LiteTimestamp) {
+    return { seconds: value.seconds, nanoseconds: value.nanoseconds };
+  }
   return mapChildren(value, convertToPlainData);
 }
 
 export function convertToFirestoreData(value) {
-  if (value?.nanoseconds !== undefined) return new Timestamp(value.seconds, value.nanoseconds);
+  if (value?.nanoseconds !== undefined) return new LiteTimestamp(value.seconds, value.nanoseconds);
   return mapChildren(value, convertToFirestoreData);
 }

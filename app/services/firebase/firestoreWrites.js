@@ -1,16 +1,18 @@
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { doc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
+import pTimeout from 'p-timeout';
 import { buildAuthoredDocument } from '@batchslate/functions/domain/authoredDocuments';
-import { ConnectionError } from '../errors';
 import { getServices } from '../registry';
 import { convertToFirestoreData } from './firestoreData';
 
-// Offline, `commit` never settles.
 const COMMIT_TIMEOUT_MS = 20000;
 
-/** Stores `writes` (`{ change, stored }`) in one write batch. Resolves to false if it was refused. */
+/**
+ * Stores `writes` (`{ change, stored }`) in one write batch. Resolves to false if it was refused
+ * or not answered; an unanswered one may still land.
+ */
 export function commitAuthoredWrites(type, { writes, staff, saveId }) {
-  const { firestore } = getServices();
-  const batch = writeBatch(firestore);
+  const { firestoreLite } = getServices();
+  const batch = writeBatch(firestoreLite);
   const timestamp = serverTimestamp();
   for (const { change, stored } of writes) {
     const document = buildAuthoredDocument(type, {
@@ -20,16 +22,10 @@ export function commitAuthoredWrites(type, { writes, staff, saveId }) {
       saveId,
       timestamp,
     });
-    batch.set(doc(firestore, type.collection, change.id), document);
+    batch.set(doc(firestoreLite, type.collection, change.id), document);
   }
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new ConnectionError()), COMMIT_TIMEOUT_MS);
-    batch
-      .commit()
-      .then(
-        () => resolve(true),
-        () => resolve(false),
-      )
-      .finally(() => clearTimeout(timer));
-  });
+  return pTimeout(batch.commit(), { milliseconds: COMMIT_TIMEOUT_MS }).then(
+    () => true,
+    () => false,
+  );
 }
