@@ -1,12 +1,14 @@
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { applyMemberDetails, buildMemberDetails } from '@batchslate/functions/domain/rosters';
+import { applyMemberDetails, buildMemberDetails, listMembers } from '@batchslate/functions/domain/rosters';
 import { writeMirroredQuery } from '../services/reads/queryMirror';
 import { selectVisibleSaves } from '../services/saves/overlaySaves';
 import { useOutboxStore } from '../stores/outboxStore';
 import { useDocument, usePickedDocument, useStoredDocuments } from './useDocuments';
 
 const MIRROR_DELAY_MS = 500;
+
+const membersByRoster = new WeakMap();
 
 /**
  * Reads the rosters with the queued edits of students applied. A roster has no current details of
@@ -41,4 +43,10 @@ export function useRoster(batchId) {
   const query = usePickedDocument(useRosters(), batchId);
   // Every batch has a roster, but a new batch can be delivered just before it.
   return { ...query, isPartial: false, status: query.status === 'missing' ? 'loading' : query.status };
+}
+
+/** Returns listMembers of `roster`, which the screens of one batch share instead of sorting it again. */
+export function getSortedMembers(roster) {
+  if (!membersByRoster.has(roster)) membersByRoster.set(roster, listMembers(roster.members));
+  return membersByRoster.get(roster);
 }

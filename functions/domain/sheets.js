@@ -1,4 +1,5 @@
 import { sortByText } from './collections.js';
+import { EARLIEST_DATE, LATEST_DATE } from './dates.js';
 import { LIMITS } from './limits.js';
 
 export function getSheetId({ batchId, examSetId, date }) {
@@ -45,4 +46,13 @@ export function listExpectedMembers(members, date) {
   return members.filter(
     ({ joinedOn, leftOn }) => (joinedOn <= date || joinedOn === firstJoinDate) && (!leftOn || leftOn > date),
   );
+}
+
+/** Returns the longest period around `date` in which none of `members` joined or left. */
+export function findRosterPeriod(members, date) {
+  const changeDates = members.flatMap(({ joinedOn, leftOn }) => [joinedOn, leftOn ?? joinedOn]).sort();
+  return {
+    fromDate: changeDates.findLast((changeDate) => changeDate <= date) ?? EARLIEST_DATE,
+    beforeDate: changeDates.find((changeDate) => changeDate > date) ?? LATEST_DATE,
+  };
 }

@@ -46,6 +46,15 @@ test('the sheet list keeps its progress and general sheets when the signal drops
   await expect(device.findText('1 of 8 entered')).toBeVisible();
 });
 
+test('a late joiner’s score does not hide an unmarked student in the sheet list', async ({ openApp }) => {
+  const { dataset, teacher, batch, students, addScore } = buildSheetFixture({ studentCount: 3 });
+  dataset.rostersByBatchId.get(batch.id).members[students[2].id].joinedOn = dataset.getDate(1);
+  addScore(1, teacher, 10);
+  addScore(3, teacher, 12);
+  const device = await openApp(dataset, teacher, buildPath('Sheets', { batchId: batch.id }));
+  await expect(device.findText('2 of 3 entered')).toBeVisible();
+});
+
 test('a long title leaves the active cell in view above the keypad', async ({ openApp }) => {
   const title = 'Half-yearly model test on mechanics, waves and electricity, second sitting';
   const { dataset, teacher, path, findCell } = buildSheetFixture({ examSetFields: { title } });

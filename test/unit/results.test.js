@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getDistribution, summarize, summarizeStudent } from '@batchslate/functions/domain/results';
-import { listExpectedMembers } from '@batchslate/functions/domain/sheets';
+import { findRosterPeriod, listExpectedMembers } from '@batchslate/functions/domain/sheets';
 
 /** Each of `values` is a score or a status. Students are s1, s2 and so on. */
 function buildEvaluations(values) {
@@ -103,4 +103,20 @@ test.each([
     { id: 'newcomer', joinedOn: '2027-02-01', leftOn: null },
   ];
   expect(listExpectedMembers(members, date).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('every date of a roster period expects the same members', () => {
+  const dates = ['2027-01-01', '2027-01-02', '2027-01-03', '2027-01-04', '2027-01-05'];
+  const dateArbitrary = fc.constantFrom(...dates);
+  const memberArbitrary = fc.record({ joinedOn: dateArbitrary, leftOn: fc.option(dateArbitrary) });
+  fc.assert(
+    fc.property(fc.array(memberArbitrary, { maxLength: 3 }), dateArbitrary, (members, date) => {
+      const { fromDate, beforeDate } = findRosterPeriod(members, date);
+      const periodDates = dates.filter((candidate) => candidate >= fromDate && candidate < beforeDate);
+      expect(periodDates).toContain(date);
+      for (const periodDate of periodDates) {
+        expect(listExpectedMembers(members, periodDate)).toEqual(listExpectedMembers(members, date));
+      }
+    }),
+  );
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { ActionDialog } from '../../components/ActionMenu';
 import { WAITING_BADGE } from '../../components/Badge';
 import { Dialog } from '../../components/Dialog';
@@ -12,7 +11,7 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRosters';
+import { getSortedMembers, useRoster } from '../../hooks/useRosters';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useIsOnline } from '../../hooks/useSession';
@@ -20,20 +19,16 @@ import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { formatDate } from '../../utils/formatDates';
 import { getSheetDraftKey, openSheet } from './sheetKeys';
-import { useSheetList, useSheetSummary } from './useSheetList';
+import { useSheetList } from './useSheetList';
+import { useSheetProgress } from './useSheetProgress';
 import { listSheetSaves } from './useSheetStore';
 
 function SheetRow({ sheet, roster, version }) {
   const navigation = useNavigation();
-  const enteredCount = useSheetSummary(
-    'enteredCount',
-    { batchId: sheet.batchId, sheetId: sheet.id },
-    version,
-  );
+  const { enteredCount, total } = useSheetProgress(sheet, getSortedMembers(roster), version);
   const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet) in draftsByKey);
   const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet).length > 0);
   const unknownLabel = useIsOnline() ? 'Loading…' : 'Progress not loaded';
-  const total = Math.max(enteredCount, listExpectedMembers(Object.values(roster.members), sheet.date).length);
   return (
     <ListRow
       title={sheet.title}

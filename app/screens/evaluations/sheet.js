@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { listMembers } from '@batchslate/functions/domain/rosters';
 import { buildExamSheet, buildGeneralSheet, listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRosters';
+import { getSortedMembers, useRoster } from '../../hooks/useRosters';
 import { formatDate, formatShortDate, isValidDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { SheetResults } from '../results/SheetResults';
@@ -17,7 +16,7 @@ import { useSheetStore } from './useSheetStore';
 /** A past member is listed only if they were in the batch on the sheet's date, or have a row on it. */
 function useSheetMembers(store, roster, date) {
   const { members, pastMembers } = useMemo(() => {
-    const listed = listMembers(roster.members);
+    const listed = getSortedMembers(roster);
     const expectedMembers = new Set(listExpectedMembers(listed, date));
     const flagged = listed.map((member) => ({ ...member, isExpected: expectedMembers.has(member) }));
     return {

@@ -1,28 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { removeDuplicates } from '@batchslate/functions/domain/collections';
 import { buildExamSheet, buildGeneralSheet, sortSheetsByDate } from '@batchslate/functions/domain/sheets';
 import { useDocuments, useStoredDocuments } from '../../hooks/useDocuments';
 import { useIsOnline } from '../../hooks/useSession';
-import { loadSheetSummary } from '../../services/reads/sheetSummaries';
 import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
+import { useSheetSummary } from './useSheetSummary';
 
 const GENERAL_PAGE_SIZE = 10;
-
-export function useSheetSummary(name, params, version) {
-  const { data } = useQuery({
-    queryKey: [name, params, version],
-    queryFn: () => loadSheetSummary(name, params, version),
-    placeholderData: keepPreviousData,
-    retry: 3,
-    // Without a version the mirror answers, and it may have changed since it was last read.
-    ...(version === null && { staleTime: 0, gcTime: 0 }),
-  });
-  return data ?? null;
-}
 
 /** Identifies the batch's latest save. Under an open grid it holds still, so that no reads are spent. */
 function useSummaryVersion(batchId) {

@@ -74,12 +74,7 @@ export function ResultsMatrix({ sheets, students }) {
               </Touchable>
             ))}
           </View>
-          <VirtualList
-            data={students}
-            renderItem={renderStudent}
-
-            nestedScrollEnabled
-          />
+          <VirtualList data={students} renderItem={renderStudent} nestedScrollEnabled />
         </View>
       </Animated.ScrollView>
     </Panel>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { groupBy, indexById } from '@batchslate/functions/domain/collections';
 import { addDays } from '@batchslate/functions/domain/dates';
 import { isEntered, listMarks, summarizeStudent } from '@batchslate/functions/domain/results';
-import { listMembers } from '@batchslate/functions/domain/rosters';
 import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { DateField } from '../../components/form/DateTimeField';
@@ -12,7 +11,7 @@ import { Screen, Toolbar } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { LAYOUT } from '../../constants/theme';
 import { useDocument, useDocuments } from '../../hooks/useDocuments';
-import { useRoster } from '../../hooks/useRosters';
+import { getSortedMembers, useRoster } from '../../hooks/useRosters';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { formatShortDate } from '../../utils/formatDates';
 import { ResultsMatrix } from './ResultsMatrix';
@@ -38,9 +37,9 @@ function RangeDialog({ initialRange, onChoose, onClose }) {
   );
 }
 
-function buildMatrix(members, marks) {
+function buildMatrix(roster, marks) {
   const marksByStudentId = groupBy(marks, (mark) => mark.studentId);
-  const students = listMembers(members)
+  const students = getSortedMembers(roster)
     .filter(({ id, leftOn }) => !leftOn || marksByStudentId.has(id))
     .map((member) => {
       const ownMarks = marksByStudentId.get(member.id) ?? [];
@@ -53,10 +52,10 @@ function buildMatrix(members, marks) {
   return { students, sheets: [...new Set(marks.map((mark) => mark.sheet))].reverse() };
 }
 
-function MatrixBody({ members, evaluations, examSets, showsOnlyFlagged }) {
+function MatrixBody({ roster, evaluations, examSets, showsOnlyFlagged }) {
   const { sheets, students } = useMemo(
-    () => buildMatrix(members, listMarks(evaluations.filter(isEntered), indexById(examSets))),
-    [members, evaluations, examSets],
+    () => buildMatrix(roster, listMarks(evaluations.filter(isEntered), indexById(examSets))),
+    [roster, evaluations, examSets],
   );
   const shownStudents = showsOnlyFlagged ? students.filter(({ concern }) => concern) : students;
   if (sheets.length === 0) {
@@ -96,7 +95,7 @@ export function BatchResultsScreen({ batchId }) {
       </Toolbar>
       <QueryGate queries={[batch, roster, examSets, evaluations]}>
         <MatrixBody
-          members={roster.document?.members}
+          roster={roster.document}
           evaluations={evaluations.documents}
           examSets={examSets.documents}
           showsOnlyFlagged={showsOnlyFlagged}

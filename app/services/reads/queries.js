@@ -101,6 +101,15 @@ export const QUERIES = {
     ],
     orderBy: ['date', 'asc'],
   },
+  evaluationsOfStudents: {
+    collection: 'evaluations',
+    filters: [
+      IN_BATCH,
+      { field: 'studentId', operator: 'in', param: 'studentIds' },
+      { field: 'date', operator: '>=', param: 'fromDate' },
+      { field: 'date', operator: '<', param: 'beforeDate' },
+    ],
+  },
   evaluationsOfSheets: {
     collection: 'evaluations',
     filters: [IN_BATCH, { field: 'sheetId', operator: 'in', param: 'sheetIds' }],

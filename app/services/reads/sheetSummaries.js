@@ -1,9 +1,9 @@
 import { hashKey } from '@tanstack/react-query';
+import { LATEST_DATE } from '@batchslate/functions/domain/dates';
+import { isEntered } from '@batchslate/functions/domain/results';
 import { getCurrentStaff } from '../../stores/sessionStore';
 import { readMirror, writeMirror } from '../storage/mirror';
 import { countDocuments, fetchDocuments } from './serverReads';
-
-const LAST_POSSIBLE_DATE = '9999';
 
 /** A general sheet has no document of its own, so each date costs one read of one of its rows. */
 async function fetchGeneralSheetDates({ batchId, dateCount }) {
@@ -11,7 +11,7 @@ async function fetchGeneralSheetDates({ batchId, dateCount }) {
   while (dates.length < dateCount) {
     const [evaluation] = await fetchDocuments('generalEvaluationsBefore', {
       batchId,
-      date: dates.at(-1) ?? LAST_POSSIBLE_DATE,
+      date: dates.at(-1) ?? LATEST_DATE,
       limit: 1,
     });
     if (!evaluation) break;
@@ -20,7 +20,14 @@ async function fetchGeneralSheetDates({ batchId, dateCount }) {
   return dates;
 }
 
+/** Resolves to a `sheetId` for each entered row of some students. */
+async function fetchEnteredSheetIds(params) {
+  const evaluations = await fetchDocuments('evaluationsOfStudents', params);
+  return evaluations.filter(isEntered).map(({ sheetId }) => sheetId);
+}
+
 const FETCHERS = {
+  enteredSheetIds: fetchEnteredSheetIds,
   generalSheetDates: fetchGeneralSheetDates,
   enteredCount: (params) => countDocuments('enteredEvaluations', params),
 };
@@ -30,7 +37,8 @@ const FETCHERS = {
  * identifies the batch's latest save; the mirrored value serves when that is the same, or null.
  */
 export async function loadSheetSummary(name, params, version) {
-  const key = hashKey([name, params]);
+  // A list of ids would make the key larger than its value.
+  const key = hashKey([name, { ...params, studentIds: params.studentIds?.length }]);
   const staff = getCurrentStaff();
   const mirrored = await readMirror(key);
   if (version === null || mirrored?.version === version) return mirrored?.value ?? null;
