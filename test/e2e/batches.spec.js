@@ -94,6 +94,15 @@ test('an archived batch is found under its status', async ({ openApp }) => {
   await expect(findCards(device)).toHaveText([/English Evening/]);
 });
 
+test('a search offers the archived batch that the status filter hides', async ({ openApp }) => {
+  const { dataset, admin, secondBatch } = buildTwoBatches({ status: 'archived' });
+  const device = await openApp(dataset, admin, '/batches');
+  await device.fillSearch(secondBatch.code);
+  await device.expectAccessible('BatchSearchHidden');
+  await device.tapButton('Show 1 match that the filters hide');
+  await expect(findCards(device)).toHaveText([/English Evening/]);
+});
+
 test('restoring checks for clashes again', async ({ openApp }) => {
   const { dataset, admin, secondBatch } = buildTwoBatches({ status: 'archived', days: [1], room: 'room 2' });
   const device = await openApp(dataset, admin, buildPath('BatchDetail', { batchId: secondBatch.id }));

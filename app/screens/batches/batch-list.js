@@ -4,6 +4,7 @@ import { sortByText } from '@batchslate/functions/domain/collections';
 import { listInstructorIds } from '@batchslate/functions/domain/schedule';
 import { formatCount, formatNumber } from '@batchslate/functions/domain/text';
 import { FilterChips, SearchAndFilterBar } from '../../components/Filters';
+import { LabelButton } from '../../components/LabelButton';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { HeaderButton } from '../../components/ScreenHeader';
@@ -44,15 +45,13 @@ export function BatchListScreen() {
     { key: 'status', label: 'Status', options: convertLabelsToOptions(BATCH_STATUS_LABELS) },
   ];
   const filterProps = { filters, values, onChange: setValues };
-  const filteredBatches = useMemo(
-    () =>
-      sortByText(
-        batches.documents.filter((batch) => matchesFilters(batch, values)),
-        'name',
-      ),
-    [batches.documents, values],
+  const sortedBatches = useMemo(() => sortByText(batches.documents, 'name'), [batches.documents]);
+  const search = useSearch(sortedBatches, getBatchSearchText);
+  const shownBatches = useMemo(
+    () => search.results.filter((batch) => matchesFilters(batch, values)),
+    [search.results, values],
   );
-  const search = useSearch(filteredBatches, getBatchSearchText);
+  const hiddenMatchCount = search.searchText.trim() ? search.results.length - shownBatches.length : 0;
   const activeCount = batches.documents.filter((batch) => batch.status === 'active').length;
   const hasBatches = batches.documents.length > 0;
   const renderBatch = useCallback(
@@ -79,10 +78,19 @@ export function BatchListScreen() {
     >
       <RecordList
         queries={[batches]}
-        items={search.results}
+        items={shownBatches}
         isFiltered={hasBatches}
         header={
-          hasBatches && <FilterChips {...filterProps} summary={formatCount(search.results.length, 'batch')} />
+          hasBatches && <FilterChips {...filterProps} summary={formatCount(shownBatches.length, 'batch')} />
+        }
+        footer={
+          hiddenMatchCount > 0 && (
+            <LabelButton
+              variant="secondary"
+              label={`Show ${formatCount(hiddenMatchCount, 'match')} that the filters hide`}
+              onPress={() => setValues({})}
+            />
+          )
         }
         empty={{
           icon: 'albums-outline',
