@@ -185,6 +185,25 @@ test('a failed upload leaves a draft, which Retry completes', async ({ openApp }
   await expect(device.findButton(/Lesson one.*Published/)).toBeVisible();
 });
 
+test('a replacement file that a restart interrupted can be retried', async ({ openApp }) => {
+  const { dataset, teacher, path } = buildContentFixture();
+  const replacementFile = { ...DOCUMENT_FILE, name: 'notes.docx' };
+  const device = await openApp(dataset, teacher, path);
+  await startItem(device, 'Document');
+  await saveWithFile(device, DOCUMENT_FILE);
+  await device.findButton(/Lesson one.*Published/).waitFor();
+  await device.page.evaluate(() => {
+    navigator.storage.getDirectory = () => new Promise(() => {});
+  });
+  await device.chooseAction('Lesson one', 'Edit');
+  await saveWithFile(device, replacementFile);
+  await expect.poll(() => device.readStorage()).toContain('Upload: notes.docx');
+  await device.page.reload();
+  await device.chooseFile('Retry', replacementFile);
+  await expect(device.findButton(/Lesson one.*Published/)).toBeVisible();
+  await expect.poll(() => device.listStoredFiles()).toEqual([expect.stringMatching(/\.docx$/)]);
+});
+
 test('replacing and deleting remove the stored file', async ({ openApp }) => {
   const { dataset, admin, path } = buildContentFixture();
   const device = await openApp(dataset, admin, path);

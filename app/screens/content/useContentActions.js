@@ -5,7 +5,13 @@ import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useCurrentStaff } from '../../hooks/useSession';
 import { pickUpload } from '../../services/files/pickFiles';
-import { buildContentSave, uploadContentFile } from '../../services/saves/contentUploads';
+import {
+  buildContentSave,
+  forgetFailedUpload,
+  getUploadDraftKey,
+  uploadContentFile,
+} from '../../services/saves/contentUploads';
+import { useDraftStore } from '../../stores/draftStore';
 import { useUploadStore } from '../../stores/uploadStore';
 
 function findPublishBlocker(item) {
@@ -20,7 +26,10 @@ export function useContentActions(item, onDeleted) {
     record: item,
     name: item.title,
     fileKey: item.fileKey,
-    onDeleted,
+    onDeleted() {
+      forgetFailedUpload(item.id);
+      onDeleted?.();
+    },
   });
   if (!canEditContentItem(useCurrentStaff(), item)) return [];
 
@@ -41,16 +50,17 @@ export function useContentActions(item, onDeleted) {
 /** Returns the upload state of `item`. After a restart the file is gone, so a retry asks for it again. */
 export function useContentUpload(item) {
   const upload = useUploadStore((uploads) => uploads[item.id]);
+  const draft = useDraftStore(({ draftsByKey }) => draftsByKey[getUploadDraftKey(item.id)]);
   const action = useAction();
   const canRetry = canEditContentItem(useCurrentStaff(), item);
 
   async function retryUpload() {
     const file = upload?.file ?? (await pickUpload(item.type));
-    if (file) uploadContentFile(item, upload ?? { file, shouldPublish: false });
+    if (file) uploadContentFile(item, upload ?? { file, shouldPublish: Boolean(draft?.data.shouldPublish) });
   }
   return {
     progress: upload && !upload.hasFailed ? upload.progress : null,
-    hasFailed: upload ? upload.hasFailed : !getContentSource(item),
+    hasFailed: upload ? upload.hasFailed : Boolean(draft) || !getContentSource(item),
     retry: canRetry && (() => action.run(retryUpload)),
   };
 }

@@ -68,7 +68,7 @@ export function useUnsentWork() {
     return {
       id: key,
       label,
-      detail: 'Open it and save to send it',
+      detail: 'Open it to finish and send it',
       badge: { label: 'Draft on this phone' },
       open: () => navigation.navigate(route.name, route.params),
       discard: () => confirmAndDiscard(label, () => removeDraft(key)),

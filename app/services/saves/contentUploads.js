@@ -5,6 +5,7 @@ import { getBaseVersion } from '@batchslate/functions/domain/versions';
 import { useUploadStore } from '../../stores/uploadStore';
 import { removeFiles, uploadFile } from '../media';
 import { fetchDocuments } from '../reads/serverReads';
+import { removeDraft, storeDraft } from '../storage/drafts';
 import { runCommand } from './runCommand';
 
 /** Returns the input of a save that applies `changedFields` to `item`. */
@@ -14,6 +15,19 @@ export function buildContentSave(item, changedFields) {
     base: getBaseVersion(item),
     fields: parseInput(contentFieldsSchema, { ...item, ...changedFields }),
   };
+}
+
+/** The draft under this key records an unfinished upload, so that its retry is offered after a restart. */
+export function getUploadDraftKey(itemId) {
+  return `Upload&${itemId}`;
+}
+
+function storeUploadDraft({ id, topicId }, { file, shouldPublish }) {
+  return storeDraft(getUploadDraftKey(id), {
+    label: `Upload: ${file.name}`,
+    route: { name: 'ContentDetail', params: { topicId, itemId: id } },
+    data: { shouldPublish },
+  });
 }
 
 /** The item is read again, because it may have been edited during a long upload. */
@@ -41,8 +55,11 @@ export async function uploadContentFile(item, upload) {
   let { fileKey } = upload;
   try {
     setUpload({ progress: 0 });
+    // A full phone must not stop the upload itself.
+    storeUploadDraft(item, upload).catch(() => {});
     fileKey ??= await uploadFile(upload.file, (progress) => setUpload({ progress }));
     await attachFile(item, { ...upload, fileKey });
+    removeDraft(getUploadDraftKey(item.id));
     setUpload(null);
   } catch (error) {
     // After a lost connection the stored file is kept, so that a retry need not upload it again.
@@ -53,5 +70,8 @@ export async function uploadContentFile(item, upload) {
 }
 
 export function forgetFailedUpload(itemId) {
-  if (useUploadStore.getState()[itemId]?.hasFailed) useUploadStore.setState({ [itemId]: null });
+  const upload = useUploadStore.getState()[itemId];
+  if (upload && !upload.hasFailed) return;
+  useUploadStore.setState({ [itemId]: null });
+  removeDraft(getUploadDraftKey(itemId));
 }
