@@ -5,6 +5,7 @@ import { getColorStyle } from '../utils/colorStyles';
 import { AppText } from './AppText';
 
 export const WAITING_BADGE = { label: 'Waiting to sync', tone: 'warning' };
+export const REJECTED_BADGE = { label: 'Not stored', tone: 'error' };
 
 export function Badge({ label, tone = 'neutral' }) {
   const { color, backgroundColor } = TONES[tone];

@@ -8,6 +8,13 @@ export class ConnectionError extends Error {
   }
 }
 
+/** A read failed either because Firestore refused it, or for lack of a connection. */
+export function convertReadError(error) {
+  return ['permission-denied', 'failed-precondition'].includes(error.code)
+    ? error
+    : new ConnectionError(error);
+}
+
 export class StorageError extends Error {
   constructor(cause) {
     super('This phone’s storage is full, so this could not be kept. Free some space and try again.', {

@@ -8,7 +8,7 @@ import { getCurrentStaff, useSessionStore } from '../stores/sessionStore';
 import { reportFirestoreConnection, startConnectionMonitor } from './connection';
 import { reportError } from './crashReports';
 import { listenToAuthUser, signOutAuthUser } from './firebase/auth';
-import { listenToDocument } from './firebase/firestoreListeners';
+import { listenToDocument } from './firebase/firestoreReads';
 import { applyAccessChange, restartFailedQueries, stopLiveQueries } from './reads/liveQueries';
 import { getServices } from './registry';
 import { closeOutbox, drainOutbox, openOutbox } from './saves/outbox';

@@ -59,10 +59,14 @@ function createMemberFinder(members) {
   };
 }
 
-function readMarks(texts, { max, split }) {
+function readMarks(texts, { max, split, columns }) {
   const total = parseScore(texts.score, max);
   if (!texts.creative && !texts.mcq) return { parts: null, ...total };
   const marks = parseParts(texts, split);
+  if (marks.isIncomplete && columns[marks.column] === null && total.status === 'blank') {
+    const column = marks.column === 'mcq' ? 'creative' : 'mcq';
+    return { singlePart: { column, text: texts[column] } };
+  }
   const contradictsTotal = !marks.error && total.status !== 'blank' && total.score !== marks.score;
   return contradictsTotal ? { error: `The parts do not add up to ${texts.score}` } : marks;
 }
@@ -97,7 +101,10 @@ function rejectRepeatedStudents({ rows, problems }) {
   return { rows: rows.filter((row) => !isRepeated(row)), problems: [...problems, ...repeatProblems] };
 }
 
-/** `members` is a roster's map. A row with an empty score is skipped, so it changes nothing. */
+/**
+ * `members` is a roster's map. An empty cell changes nothing, so a row with only a remark or a
+ * `singlePart` has no `status`, and is one of the result's `partialRows`.
+ */
 export function interpretScores(table, columns, { members, max, split }) {
   const columnProblem = findColumnProblem(table, columns, { score: max, ...split });
   if (columnProblem) return createTableProblem(columnProblem);
@@ -106,16 +113,18 @@ export function interpretScores(table, columns, { members, max, split }) {
 
   function readScoreRow(texts) {
     const score = isPercentColumn ? normalizeDigits(texts.score).replace(/\d$/, '$&%') : texts.score;
-    const marks = readMarks({ ...texts, score }, { max, split });
-    if (marks.status === 'blank') return null;
+    const marks = readMarks({ ...texts, score }, { max, split, columns });
+    const isBlank = marks.status === 'blank';
+    if (isBlank && !texts.remark) return null;
     const { member, error } = findMember(texts);
     if (error) return { error };
     if (texts.remark.length > LIMITS.remarkLength) {
       return { error: `A remark has at most ${LIMITS.remarkLength} characters` };
     }
-    return { studentId: member.id, name: member.name, ...marks, remark: texts.remark };
+    return { studentId: member.id, name: member.name, ...(!isBlank && marks), remark: texts.remark };
   }
-  return rejectRepeatedStudents(interpretRows(table, columns, readScoreRow));
+  const { rows, problems } = rejectRepeatedStudents(interpretRows(table, columns, readScoreRow));
+  return { rows: rows.filter((row) => row.status), partialRows: rows.filter((row) => !row.status), problems };
 }
 
 export function readScores(bytes, sheetOptions) {

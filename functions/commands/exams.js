@@ -1,9 +1,6 @@
-import { dequal } from 'dequal/lite';
 import { AUTHORED_TYPES } from '../domain/authoredDocuments.js';
 import { indexById, removeDuplicates } from '../domain/collections.js';
-import { createFieldError } from '../domain/errors.js';
-import { buildItemMarks, getItemTotals } from '../domain/examSets.js';
-import { isEntered } from '../domain/results.js';
+import { buildItemMarks, getItemTotals, requireScoresStayValid } from '../domain/examSets.js';
 import { createRecordSaveSchema, recordIdSchema } from '../domain/schemas/common.js';
 import { examItemFieldsSchema, examSetFieldsSchema } from '../domain/schemas/exams.js';
 import { shortenText } from '../domain/text.js';
@@ -32,26 +29,6 @@ async function applyItemMarks(context, stored, fields) {
   return { ...fields, itemMarks, ...(items.length > 0 && getItemTotals(itemMarks)) };
 }
 
-async function requireScoresStayValid(context, { stored, fields, evaluations }) {
-  const entered = evaluations.filter(isEntered);
-  if (entered.length === 0) return;
-  if (fields.batchId !== stored.batchId) {
-    throw createFieldError('batchId', 'This test has scores, so its batch cannot change');
-  }
-
-  const [best] = entered.sort((first, second) => second.score - first.score);
-  if (best.score > fields.totalMarks) {
-    const { members } = await context.getDocument('rosters', stored.batchId);
-    throw createFieldError(
-      'totalMarks',
-      `${members[best.studentId].name} scored ${best.score}, so the total cannot be lower`,
-    );
-  }
-  if (!dequal(fields.split, stored.split)) {
-    throw createFieldError('totalMarks', 'This test has scores, so its creative and MCQ split cannot change');
-  }
-}
-
 function listSheetEvaluations(context, examSetId) {
   return context.listDocuments('evaluations', [['sheetId', '==', examSetId]]);
 }
@@ -70,7 +47,8 @@ async function saveExamSet(context, { id, base, fields: enteredFields }) {
   if (stored) {
     context.requireBatchAccess(stored.batchId);
     const evaluations = await listSheetEvaluations(context, id);
-    await requireScoresStayValid(context, { stored, fields, evaluations });
+    const { members } = await context.getDocument('rosters', stored.batchId);
+    requireScoresStayValid({ stored, fields, evaluations, members });
     for (const evaluation of evaluations) {
       // A set changes batch only while all of its rows are blank.
       if (evaluation.batchId !== batch.id) context.deleteDocument('evaluations', evaluation.id);

@@ -2,10 +2,6 @@ export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// The bounds of a date range that has no start or no end.
-export const EARLIEST_DATE = '0000';
-export const LATEST_DATE = '9999';
-
 // Constructing an Intl.DateTimeFormat takes milliseconds on a phone.
 const formattersByTimeZone = new Map();
 

@@ -40,8 +40,16 @@ export function buildMemberDetails({ name, phone, guardianPhone, authUserId }) {
   return { name, phone, guardianPhone, hasLogin: authUserId !== null };
 }
 
-export function buildMember(student, { roll, joinedOn }) {
-  return { ...buildMemberDetails(student), roll, joinedOn, leftOn: null };
+/** Only a member who has left and returned has `gaps`, a list of `{ leftOn, returnedOn }`. */
+export function buildMember(student, { roll, joinedOn, gaps }) {
+  return { ...buildMemberDetails(student), roll, joinedOn, leftOn: null, ...(gaps && { gaps }) };
+}
+
+/** A returning student gets their own roll and join date back, so old results stay theirs. */
+export function buildReturningMember(student, pastMember, returnedOn) {
+  const { leftOn, gaps = [] } = pastMember;
+  if (!leftOn || leftOn >= returnedOn) return buildMember(student, pastMember);
+  return buildMember(student, { ...pastMember, gaps: [...gaps, { leftOn, returnedOn }] });
 }
 
 /** Returns `rosters` with newer details of some members. What is unaffected keeps its identity. */

@@ -1,5 +1,4 @@
-import { sortByText } from './collections.js';
-import { EARLIEST_DATE, LATEST_DATE } from './dates.js';
+import { removeDuplicates, sortByText } from './collections.js';
 import { LIMITS } from './limits.js';
 
 export function getSheetId({ batchId, examSetId, date }) {
@@ -37,22 +36,19 @@ export function sortSheetsByDate(sheets) {
   return sortByText(sortByText(sheets, 'title'), 'date');
 }
 
+function isAway({ leftOn, gaps = [] }, date) {
+  return (
+    (Boolean(leftOn) && leftOn <= date) || gaps.some((gap) => gap.leftOn <= date && date < gap.returnedOn)
+  );
+}
+
 /**
  * Returns the `members` (a list) who were in the batch on `date`. The first students to join
  * count from any date, because an institute imports them after its classes have begun.
  */
 export function listExpectedMembers(members, date) {
-  const [firstJoinDate] = members.map((member) => member.joinedOn).sort();
+  const [firstJoinDate] = removeDuplicates(members.map((member) => member.joinedOn)).sort();
   return members.filter(
-    ({ joinedOn, leftOn }) => (joinedOn <= date || joinedOn === firstJoinDate) && (!leftOn || leftOn > date),
+    (member) => (member.joinedOn <= date || member.joinedOn === firstJoinDate) && !isAway(member, date),
   );
-}
-
-/** Returns the longest period around `date` in which none of `members` joined or left. */
-export function findRosterPeriod(members, date) {
-  const changeDates = members.flatMap(({ joinedOn, leftOn }) => [joinedOn, leftOn ?? joinedOn]).sort();
-  return {
-    fromDate: changeDates.findLast((changeDate) => changeDate <= date) ?? EARLIEST_DATE,
-    beforeDate: changeDates.find((changeDate) => changeDate > date) ?? LATEST_DATE,
-  };
 }

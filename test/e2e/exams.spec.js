@@ -1,5 +1,5 @@
-import { addTopic, buildInstitute } from '../factories.js';
-import { listDocuments } from '../support/backend.js';
+import { addTopic, buildInstitute, buildScoreRow, buildScoresInput } from '../factories.js';
+import { listDocuments, runCommand } from '../support/backend.js';
 import { buildPath } from '../support/routeTour.js';
 import { expect, test } from './fixtures.js';
 import { buildSheetFixture, saveSheet } from './sheetFixture.js';
@@ -100,13 +100,40 @@ test('a teacher makes a split paper test and lands in its grid', async ({ openAp
   await expect(device.findField('MCQ for Ayesha Siddiqua')).toBeVisible();
 });
 
+async function changeTotal(device, totalText) {
+  await device.chooseAction('Weekly test', 'Edit test');
+  await device.fillField('Total marks', totalText);
+  await device.tapButton('Save test');
+}
+
+test('offline too, a total cannot drop below a score that is on the phone', async ({ openApp }) => {
+  const { dataset, teacher, path, addScore } = buildSheetFixture();
+  addScore(3, teacher, 18);
+  const device = await openApp(dataset, teacher, path);
+  await device.findText('All saved').waitFor();
+  await device.context.setOffline(true);
+  await changeTotal(device, '15');
+  await expect(device.findRole('alert')).toHaveText('Mitu Das scored 18, so the total cannot be lower');
+});
+
+test('the grid says when a queued change to its test was refused', async ({ openApp }) => {
+  const { dataset, teacher, assistant, sheet, students, path } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, path);
+  await device.findText('0 of 8 entered').waitFor();
+  await device.context.setOffline(true);
+  await changeTotal(device, '15');
+  await device.findText('Physics A · out of 15').waitFor();
+  await runCommand(assistant, 'saveEvaluations', buildScoresInput(sheet, [buildScoreRow(students[2], 18)]));
+  await device.context.setOffline(false);
+  await expect(device.findButton(/not stored: Mitu Das scored 18/)).toBeVisible();
+  await device.expectAccessible('GridRejectedEdit');
+});
+
 test('a total cannot drop below a recorded score, and the student is named', async ({ openApp }) => {
   const { dataset, teacher, path, addScore } = buildSheetFixture();
   addScore(3, teacher, 18);
   const device = await openApp(dataset, teacher, path);
-  await device.chooseAction('Weekly test', 'Edit test');
-  await device.fillField('Total marks', '15');
-  await device.tapButton('Save test');
+  await changeTotal(device, '15');
   await expect(device.findRole('alert')).toHaveText('Mitu Das scored 18, so the total cannot be lower');
 });
 

@@ -6,7 +6,7 @@ import { expectAccessibleScreen } from './accessibility.js';
 
 // The browser and the Firestore SDK log these for a refused request and for a cut network.
 const NETWORK_LOG_PATTERN =
-  /Failed to load resource|@firebase\/firestore.*(transport errored|Could not reach|failed with error)/s;
+  /Failed to load resource|@firebase\/firestore.*(transport errored|Could not reach|failed with error|error has no status)/s;
 
 export { expect };
 

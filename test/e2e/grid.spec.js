@@ -2,6 +2,8 @@ import { listDocuments } from '../support/backend.js';
 import { expect, test } from './fixtures.js';
 import { buildSheetFixture, saveSheet } from './sheetFixture.js';
 
+const SPLIT_FIELDS = { split: { creative: 15, mcq: 5 } };
+
 test('check 12: 25 out of 20 shows an error, and Save stores nothing and jumps to it', async ({
   openApp,
 }) => {
@@ -201,9 +203,31 @@ test('Absent after the last row changes no score', async ({ openApp }) => {
 
 test('Enter on an absent row skips its second part', async ({ openApp }) => {
   const { dataset, teacher, path, students } = buildSheetFixture({
-    examSetFields: { split: { creative: 15, mcq: 5 } },
+    examSetFields: SPLIT_FIELDS,
   });
   const device = await openApp(dataset, teacher, path);
   await device.findField(`Creative for ${students[0].name}`).pressSequentially('a\n');
   await expect(device.findField(`Creative for ${students[1].name}`)).toBeFocused();
+});
+
+test('Backspace in a part clears an absence', async ({ openApp }) => {
+  const { dataset, teacher, path, addScore } = buildSheetFixture({ examSetFields: SPLIT_FIELDS });
+  addScore(1, teacher, null);
+  const device = await openApp(dataset, teacher, path);
+  await device.findText('1 of 8 entered').waitFor();
+  await device.findField('Creative for Ayesha Siddiqua').press('Backspace');
+  await expect(device.findText('0 of 8 entered')).toBeVisible();
+});
+
+test('imported MCQ marks are added to the creative marks in the grid', async ({ openApp }) => {
+  const { dataset, teacher, path } = buildSheetFixture({ examSetFields: SPLIT_FIELDS });
+  const device = await openApp(dataset, teacher, path);
+  await device.fillField('Creative for Ayesha Siddiqua', '12');
+  await device.chooseAction('Weekly test', 'Paste or import scores');
+  await device.fillField('Paste cells', 'Roll\tMCQ\n1\t4\n3\t5');
+  await device.findText('MCQ 5').scrollIntoViewIfNeeded();
+  await device.expectAccessible('ScoreImportPart');
+  await device.tapButton('Fill in 2 scores');
+  await expect(device.findText('Total 16')).toBeVisible();
+  await expect(device.findField('MCQ for Mitu Das')).toHaveValue('5');
 });

@@ -62,3 +62,42 @@ test('a colleague’s row arrives between two digits without moving the focus', 
   await expect(findCell(device, 7)).toHaveValue('15');
   await expect(findCell(device, 7)).toBeFocused();
 });
+
+test('a digit typed over a score that arrived in the focused cell is a conflict', async ({ openApp }) => {
+  const { dataset, teacher, assistant, sheet, students, path, findCell } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, path);
+  await findCell(device, 2).click();
+  await runCommand(assistant, 'saveEvaluations', buildScoresInput(sheet, [buildScoreRow(students[1], 1)]));
+  await expect(findCell(device, 2)).toHaveValue('1');
+  await device.page.keyboard.type('8');
+  await expect(device.findButton('Keep Tania Akter’s: 1')).toBeVisible();
+  await expect(device.findButton('Use mine: 8')).toBeVisible();
+});
+
+test('an import’s preview follows a colleague’s save', async ({ openApp }) => {
+  const { dataset, teacher, assistant, sheet, students, path } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, path);
+  await device.chooseAction('Weekly test', 'Paste or import scores');
+  await device.fillField('Paste cells', 'Roll\tScore\n1\t5');
+  await device.findText('1 new').waitFor();
+  await runCommand(assistant, 'saveEvaluations', buildScoresInput(sheet, [buildScoreRow(students[0], 19)]));
+  await expect(device.findText('From 19 to 5')).toBeVisible();
+});
+
+test('a queued save with a row that a colleague entered alike asks only to be saved again', async ({
+  openApp,
+}) => {
+  const { dataset, teacher, assistant, sheet, students, path, findCell, readScoresByRoll } =
+    buildSheetFixture();
+  const device = await openApp(dataset, assistant, path);
+  await device.findText('0 of 8 entered').waitFor();
+  await device.context.setOffline(true);
+  await findCell(device, 1).pressSequentially('12\n13');
+  await device.tapButton('Save');
+  await runCommand(teacher, 'saveEvaluations', buildScoresInput(sheet, [buildScoreRow(students[0], 12)]));
+  await device.context.setOffline(false);
+  await device.findText('Tap Save again').waitFor();
+  await device.findText('Entered by Imran Hossain').waitFor();
+  await saveSheet(device);
+  expect(await readScoresByRoll()).toEqual({ 1: 12, 2: 13 });
+});

@@ -80,3 +80,30 @@ test('the scores typed for a deleted test can be pasted into another sheet', asy
   await device.tapButton('Fill in 1 score');
   await expect(findCell(device, 2)).toHaveValue('17');
 });
+
+test('Absent after a look at the results changes no score', async ({ openApp }) => {
+  const { dataset, teacher, path, findCell } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, path);
+  await findCell(device, 3).fill('19');
+  await device.tapTab('Results');
+  await device.tapTab('Scores');
+  await device.tapButton('Absent');
+  await expect(findCell(device, 1)).toBeFocused();
+  await expect(findCell(device, 3)).toHaveValue('19');
+});
+
+test('a queued score shows in its row’s history and in the sheet list', async ({ openApp }) => {
+  const { dataset, teacher, batch, findCell } = buildSheetFixture();
+  const device = await openApp(dataset, teacher, buildPath('Sheets', { batchId: batch.id }));
+  await device.findText('0 of 8 entered').waitFor();
+  await device.tapButton(/^Weekly test/);
+  await findCell(device, 1).fill('12');
+  await device.context.setOffline(true);
+  await device.tapButton('Save');
+  await device.tapButton('Remark and history for Ayesha Siddiqua');
+  await expect(device.findRole('dialog')).toContainText('12Waiting to sync');
+  await device.tapButton('Done');
+  await device.tapButton('Back');
+  await expect(device.findText('1 row waiting to sync')).toBeVisible();
+  await device.expectAccessible('SheetsWaiting');
+});

@@ -32,6 +32,10 @@ export async function fetchSubquery(subquery) {
   );
 }
 
+export async function fetchPage(subquery) {
+  return { documents: await fetchSubquery(subquery), hasMore: false };
+}
+
 export async function countSubquery(subquery) {
   return (await fetchSubquery(subquery)).length;
 }

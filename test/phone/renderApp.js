@@ -8,7 +8,7 @@ import { loadDataset } from './fakeFirebase';
 
 jest.mock('../../app/services/firebase/auth', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/callables', () => require('./fakeFirebase'));
-jest.mock('../../app/services/firebase/firestoreListeners', () => require('./fakeFirebase'));
+jest.mock('../../app/services/firebase/firestorePages', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/firestoreReads', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/firestoreWrites', () => require('./fakeFirebase'));
 jest.mock('../../app/services/firebase/reconnectFirestore', () => require('./fakeFirebase'));

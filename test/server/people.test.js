@@ -7,6 +7,7 @@ import {
   readDocument,
   runCommand,
   sendJoinRequest,
+  updateDocument,
 } from '../support/backend.js';
 import { storeInstitute } from './storeInstitute.js';
 
@@ -98,6 +99,17 @@ describe('students', () => {
       roll: '1',
       leftOn: null,
     });
+  });
+
+  test('a returning student’s time away is recorded', async () => {
+    const { dataset, admin, batch, students } = await storeInstitute({ studentCount: 1 });
+    const input = { batchId: batch.id, studentId: students[0].id };
+    const leftOn = dataset.getDate(-30);
+    await runCommand(admin, 'removeStudentFromBatch', input);
+    await updateDocument('rosters', batch.id, { [`members.${input.studentId}.leftOn`]: leftOn });
+    await runCommand(admin, 'addStudentToBatch', input);
+    const { members } = await readDocument('rosters', batch.id);
+    expect(members[input.studentId].gaps).toMatchObject([{ leftOn }]);
   });
 
   test('importing twice adds nobody', async () => {

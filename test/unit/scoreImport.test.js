@@ -54,6 +54,12 @@ test.each([
   expect(readText(text)).toMatchObject({ rows, problems: [] });
 });
 
+test('a row with a remark and no score carries only the remark', () => {
+  const { rows, partialRows } = readText('Roll,Score,Remark\n1,,Paper missing\n2,9,');
+  expect(rows).toMatchObject([{ score: 9 }]);
+  expect(partialRows).toMatchObject([{ remark: 'Paper missing' }]);
+});
+
 test('reads creative and MCQ columns as parts', () => {
   expect(readText('Roll,CQ,MCQ,Total\n1,9,7,16', { creative: 12, mcq: 8 }).rows).toMatchObject([
     { score: 16, parts: { creative: 9, mcq: 7 } },

@@ -1,31 +1,39 @@
-import { buildGeneralSheet } from '@batchslate/functions/domain/sheets';
+import { buildHistoryEntry } from '@batchslate/functions/domain/authoredDocuments';
 import { createSheetStore } from '../../app/screens/evaluations/sheetStore.js';
 import { buildInstitute } from '../factories.js';
 
 const { teacher, assistant } = buildInstitute();
 
+const SCORE_CELL = { studentId: 'mitu', column: 'score' };
+const CREATIVE_CELL = { studentId: 'mitu', column: 'creative' };
+
 function createStore() {
   return createSheetStore({
-    sheet: buildGeneralSheet({ batchId: 'batch', date: '2027-01-08' }),
+    sheet: { totalMarks: 100, split: { creative: 70, mcq: 30 } },
     staff: teacher,
     evaluationsByStudentId: new Map(),
+    isLive: true,
   });
 }
 
-function deliverScore(store, score, seconds) {
+function deliverScore(store, score, seconds, fields) {
+  const { evaluation: previous } = store.getRow('mitu');
   const evaluation = {
     status: 'scored',
     score,
     parts: null,
     remark: '',
     evaluatedBy: assistant.id,
+    saveId: `save-${seconds}`,
     updatedAt: { seconds, nanoseconds: 0 },
+    history: previous ? [buildHistoryEntry(previous)] : [],
+    ...fields,
   };
-  store.setState({ evaluationsByStudentId: new Map([['mitu', evaluation]]) });
+  store.applyContext({ evaluationsByStudentId: new Map([['mitu', evaluation]]) });
 }
 
 function typeScore(store, score) {
-  store.editRows([['mitu', { score }]], 'mitu/score');
+  store.editCell(SCORE_CELL, score);
 }
 
 test('a colleague’s equal value is no conflict', () => {
@@ -69,4 +77,71 @@ test('keeping my remark in a conflict keeps the colleague’s score', () => {
     hasConflict: false,
     values: { score: 17, remark: 'Neat work' },
   });
+});
+
+test('a score typed after a colleague’s arrived in the active row is a conflict', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 7, 1);
+  typeScore(store, '8');
+  expect(store.getRow('mitu').hasConflict).toBe(true);
+});
+
+test('a score typed after keeping the colleague’s is no conflict', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 7, 1);
+  typeScore(store, '8');
+  store.resolveConflicts(['mitu'], { shouldKeepMine: false });
+  typeScore(store, '9');
+  expect(store.getRow('mitu').hasConflict).toBe(false);
+});
+
+test('a score typed after my own save of the active row is no conflict', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 7, 1, { pendingSaveId: 'save-1', isWaiting: true });
+  deliverScore(store, 7, 1);
+  typeScore(store, '8');
+  expect(store.getRow('mitu').hasConflict).toBe(false);
+});
+
+test('keeping my creative marks in a conflict keeps the colleague’s MCQ marks', () => {
+  const store = createStore();
+  deliverScore(store, 60, 1, { parts: { creative: 40, mcq: 20 } });
+  store.editCell(CREATIVE_CELL, '45');
+  deliverScore(store, 64, 2, { parts: { creative: 40, mcq: 24 } });
+  store.resolveConflicts(['mitu'], { shouldKeepMine: true });
+  expect(store.getRow('mitu').values.parts).toEqual({ creative: 45, mcq: 24 });
+});
+
+test('erasing a mistyped part restores the saved total', () => {
+  const store = createStore();
+  deliverScore(store, 55, 1);
+  store.editCell(CREATIVE_CELL, '4');
+  store.editCell(CREATIVE_CELL, '');
+  expect(store.getState().entries).toEqual({});
+});
+
+test('undo after returning to a cell restores its earlier score', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  typeScore(store, '12');
+  store.activateCell(null);
+  store.activateCell(SCORE_CELL);
+  typeScore(store, '5');
+  store.undoEdit();
+  expect(store.getRow('mitu').values.score).toBe(12);
+});
+
+test.each([
+  ['leaves the draft when it equals the server’s', true, []],
+  ['stays in the draft when it equals a copy that may be outdated', false, ['mitu']],
+])('a typed score %s', (_, isLive, expectedIds) => {
+  const store = createStore();
+  store.setState({ isLive });
+  typeScore(store, '12');
+  deliverScore(store, 12, 1);
+  store.dropRedundantEntries();
+  expect(Object.keys(store.getState().entries)).toEqual(expectedIds);
 });

@@ -9,14 +9,14 @@ import { ABSENT_EDIT } from './sheetEntries';
 export function GridActions({ store, sheet, members, showsParts, onToggleParts, onImport }) {
   const createRouteAction = useRouteAction();
   const canUndo = useStore(store, (state) => state.undoSteps.length > 0);
-  const listConflictIds = (state) =>
-    store
-      .selectChangedRows(state)
-      .filter((row) => row.hasConflict)
-      .map((row) => row.studentId);
-  const hasConflicts = useStore(store, (state) => listConflictIds(state).length > 0);
-  const resolveAll = (shouldKeepMine) =>
-    store.resolveConflicts(listConflictIds(store.getState()), { shouldKeepMine });
+  const listConflicts = (state) => store.selectChangedRows(state).filter((row) => row.hasConflict);
+  const hasConflicts = useStore(store, (state) => listConflicts(state).length > 0);
+  const canKeepMine = useStore(store, (state) => listConflicts(state).some((row) => !row.isLocked));
+
+  function resolveAll(shouldKeepMine) {
+    const studentIds = listConflicts(store.getState()).map((row) => row.studentId);
+    store.resolveConflicts(studentIds, { shouldKeepMine });
+  }
 
   function markRestAbsent() {
     const rows = members.filter(({ isExpected }) => isExpected).map(({ id }) => store.getRow(id));
@@ -31,7 +31,7 @@ export function GridActions({ store, sheet, members, showsParts, onToggleParts, 
       icon: 'people-outline',
       onPress: () => resolveAll(false),
     },
-    hasConflicts && {
+    canKeepMine && {
       label: 'Use mine in all conflicts',
       icon: 'person-outline',
       onPress: () => resolveAll(true),

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { buildHistoryEntry } from '@batchslate/functions/domain/authoredDocuments';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { AppText, MutedText } from '../../components/AppText';
+import { WAITING_BADGE } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/form/TextField';
@@ -15,23 +16,33 @@ import { formatTimestamp } from '../../utils/formatTimes';
 import { useRecentRemarks } from './useRecentRemarks';
 import { getSheetQuery } from './sheetKeys';
 
-function RowHistory({ evaluation }) {
+function HistoryEntry({ values, detail }) {
+  return (
+    <View>
+      <AppText>{formatResult(values)}</AppText>
+      <MutedText variant="caption">{detail}</MutedText>
+    </View>
+  );
+}
+
+function StoredHistory({ evaluation }) {
   const staffById = useDocumentsById('staff');
   const { timeZone } = useInstitute();
-  if (!evaluation) return <MutedText>Nothing has been saved for this student yet.</MutedText>;
-  return [...evaluation.history, buildHistoryEntry(evaluation)].reverse().map((version) => (
-    <View key={version.saveId}>
-      <AppText>{formatResult(version)}</AppText>
-      <MutedText variant="caption">
-        {joinDetails(formatStaffName(staffById, version.by), formatTimestamp(version.at, timeZone))}
-      </MutedText>
-    </View>
-  ));
+  return [...evaluation.history, buildHistoryEntry(evaluation)]
+    .reverse()
+    .map((version) => (
+      <HistoryEntry
+        key={version.saveId}
+        values={version}
+        detail={joinDetails(formatStaffName(staffById, version.by), formatTimestamp(version.at, timeZone))}
+      />
+    ));
 }
 
 export function RemarkDialog({ store, sheet, member, onClose }) {
   const storedEvaluations = useStoredDocuments(...getSheetQuery(sheet)).documents;
-  const { entry, isLocked } = useStore(store, (state) => store.selectRow(state, member.id));
+  const storedEvaluation = storedEvaluations.find(({ studentId }) => studentId === member.id);
+  const { entry, evaluation, isLocked } = useStore(store, (state) => store.selectRow(state, member.id));
   const [recentRemarks, addRecentRemark] = useRecentRemarks(storedEvaluations.map(({ remark }) => remark));
   const changeRemark = (remark) => store.editRows([[member.id, { remark }]], `${member.id}/remark`);
 
@@ -64,7 +75,9 @@ export function RemarkDialog({ store, sheet, member, onClose }) {
         </>
       )}
       <AppText variant="label">History</AppText>
-      <RowHistory evaluation={storedEvaluations.find(({ studentId }) => studentId === member.id)} />
+      {!evaluation && <MutedText>Nothing has been saved for this student yet.</MutedText>}
+      {evaluation?.isWaiting && <HistoryEntry values={evaluation} detail={WAITING_BADGE.label} />}
+      {storedEvaluation && <StoredHistory evaluation={storedEvaluation} />}
     </Dialog>
   );
 }

@@ -6,12 +6,16 @@ import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { COLORS, TONES } from '../../constants/colors';
 import { RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../constants/theme';
 import { formatScore } from '../../utils/formatMarks';
-import { buildCellEdit } from './sheetEntries';
+import { BLANK_EDIT } from './sheetEntries';
 
 const ROW_STEPS_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
 const COLUMNS_BY_KEY = { ArrowLeft: 'creative', ArrowRight: 'mcq' };
 
-function describeCell({ studentId, entry, values, isLocked }, column, activeCell) {
+function describeCell(
+  { studentId, entry, evaluation, values, isLocked },
+  column,
+  { activeCell, unseenChange, entries },
+) {
   const isActive = activeCell?.studentId === studentId && activeCell.column === column;
   const isAbsent = values.status === 'absent';
   const showsReading = column === 'score' && (values.parts || (isAbsent && !isActive));
@@ -25,29 +29,42 @@ function describeCell({ studentId, entry, values, isLocked }, column, activeCell
     isAbsent,
     isInvalid,
     isLocked,
+    arrivedSaveId: isActive && unseenChange && !entries[studentId] ? evaluation?.saveId : null,
   };
 }
 
+function selectText(input, text) {
+  if (Platform.OS === 'web') input.select();
+  else input.setSelection(0, text.length);
+}
+
 export function ScoreCell({ store, focus, studentId, column, studentName }) {
-  const { shownText, isActive, isAbsent, isInvalid, isLocked } = useStore(
+  const { shownText, isActive, isAbsent, isInvalid, isLocked, arrivedSaveId } = useStore(
     store,
-    useShallow((state) => describeCell(store.selectRow(state, studentId), column, state.activeCell)),
+    useShallow((state) => describeCell(store.selectRow(state, studentId), column, state)),
   );
   const inputRef = useRef(null);
   const { fontScale } = useWindowDimensions();
   useEffect(() => focus.registerInput({ studentId, column }, inputRef.current), [focus, studentId, column]);
+  // The next digit must not be joined to a score that arrived under the cursor.
+  useEffect(() => {
+    if (arrivedSaveId && inputRef.current.isFocused()) selectText(inputRef.current, shownText);
+  }, [arrivedSaveId, shownText]);
 
   function handleFocus() {
-    store.setState({ activeCell: { studentId, column } });
+    store.activateCell({ studentId, column });
     // selectTextOnFocus acts after a timer in a browser and at the next layout on Android. Either can
     // come after the first digit, which the second would then replace.
-    if (Platform.OS === 'web') inputRef.current.select();
-    if (Platform.OS === 'android') inputRef.current.setSelection(0, shownText.length);
+    if (Platform.OS !== 'ios') selectText(inputRef.current, shownText);
   }
 
   function handleKeyPress(event) {
     const { key } = event.nativeEvent;
-    if (ROW_STEPS_BY_KEY[key]) focus.moveToRow(ROW_STEPS_BY_KEY[key]);
+    // An absence, or a total without parts, has no text in a part's cell that could be erased.
+    const { entry, values } = store.getRow(studentId);
+    const hasHiddenMark = column !== 'score' && entry.score !== '' && !values.parts;
+    if (key === 'Backspace' && hasHiddenMark && !isLocked) store.editRows([[studentId, BLANK_EDIT]]);
+    else if (ROW_STEPS_BY_KEY[key]) focus.moveToRow(ROW_STEPS_BY_KEY[key]);
     else if (COLUMNS_BY_KEY[key] && column !== 'score') {
       focus.focusCell({ studentId, column: COLUMNS_BY_KEY[key] });
     } else return;
@@ -70,9 +87,7 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
       autoComplete="off"
       selectTextOnFocus={Platform.OS === 'ios'}
       maxFontSizeMultiplier={1.4}
-      onChangeText={(text) =>
-        store.editRows([[studentId, buildCellEdit(column, text)]], `${studentId}/${column}`)
-      }
+      onChangeText={(text) => store.editCell({ studentId, column }, text)}
       onFocus={handleFocus}
       onKeyPress={handleKeyPress}
       onSubmitEditing={focus.moveToNextCell}

@@ -6,13 +6,14 @@ import { Meter } from '../../components/Meter';
 import { VirtualList } from '../../components/VirtualList';
 import { Screen } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
-import { StatusLine } from '../../components/StatusLine';
 import { LAYOUT } from '../../constants/theme';
 import { useStoredDocuments } from '../../hooks/useDocuments';
 import { useDocumentsById } from '../../hooks/useLookups';
+import { joinDetails } from '../../utils/formatText';
 import { GridActions } from './GridActions';
 import { GridControls } from './GridControls';
 import { GridFooter } from './GridFooter';
+import { LoadProblem, RejectedTestEdit } from './GridNotices';
 import { RemarkDialog } from './RemarkDialog';
 import { ScoreRow } from './ScoreRow';
 import { SheetTabs } from './SheetTabs';
@@ -39,34 +40,11 @@ function EntryProgress({ store, sheet, members }) {
   return <Meter isInverse value={enteredCount} total={total} label={label} />;
 }
 
-/** The grid works without the saved scores; a row that turns out to exist becomes a conflict. */
-function LoadProblem({ sheet }) {
-  const { status, retry } = useStoredDocuments(...getSheetQuery(sheet));
-  if (status === 'error') {
-    return (
-      <StatusLine
-        tone="error"
-        icon="alert-circle-outline"
-        message="Saved scores could not be loaded. Retry"
-        trailingIcon="refresh"
-        onPress={retry}
-      />
-    );
-  }
-  if (status !== 'unavailable') return null;
-  return (
-    <StatusLine
-      tone="info"
-      icon="information-circle-outline"
-      message="Scores saved earlier are not on this phone yet. You can mark anyway."
-    />
-  );
-}
-
 export const ScoreGrid = memo(function SheetScoreGrid({
   store,
   sheet,
-  subtitle,
+  context,
+  maximum,
   members,
   onSave,
   onChangeView,
@@ -93,7 +71,8 @@ export const ScoreGrid = memo(function SheetScoreGrid({
   return (
     <Screen
       title={sheet.title}
-      subtitle={subtitle}
+      // A compact header is cut to one line, and the maximum must stay in it.
+      subtitle={isTyping ? joinDetails(maximum, context) : joinDetails(context, maximum)}
       isCompact={isTyping}
       hidesUnsentSaves
       actions={
@@ -123,6 +102,7 @@ export const ScoreGrid = memo(function SheetScoreGrid({
             <SheetTabs value="scores" onChange={onChangeView} />
             <GridControls {...controlProps} />
             <LoadProblem sheet={sheet} />
+            <RejectedTestEdit sheet={sheet} />
           </View>
         }
         ListEmptyComponent={

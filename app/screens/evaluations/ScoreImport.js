@@ -1,5 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { ImportPreview, REFUSED_BADGE } from '../../components/ImportPreview';
 import { LabelButton } from '../../components/LabelButton';
@@ -7,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { useBackInterception } from '../../hooks/useBackInterception';
 import { useTableImport } from '../../hooks/useTableImport';
 import { formatResult } from '../../utils/formatMarks';
+import { joinDetails } from '../../utils/formatText';
 import { guessScoreColumns, interpretScores } from '../../utils/scoreImport';
-import { formatMarkTexts } from './sheetEntries';
+import { buildCellEdit, formatMarkTexts, parseEntry } from './sheetEntries';
 
 const BADGES = {
   new: { label: 'New', tone: 'success' },
@@ -16,12 +19,29 @@ const BADGES = {
   unchanged: { label: 'Unchanged' },
 };
 
+/** Returns the texts that an imported row changes. What the file does not give stays as in `gridRow`. */
+function buildImportEdit(gridRow, { remark, singlePart, ...marks }) {
+  return {
+    ...(marks.status && formatMarkTexts(marks)),
+    ...(singlePart && buildCellEdit(gridRow, singlePart.column, singlePart.text)),
+    ...(remark && { remark }),
+  };
+}
+
 /** Compares an imported row with the grid's; `edit` is set when the row would change it. */
-function previewRow(store, { rowNumber, name, studentId, status, score, parts, remark }) {
-  const { values: current, entry, isLocked } = store.getRow(studentId);
-  const values = { status, score, parts, remark: remark || entry.remark };
-  const row = { rowNumber, name, detail: formatResult(values) };
-  if (dequal(values, current)) return { ...row, badge: BADGES.unchanged };
+function previewRow(store, importedRow) {
+  const { rowNumber, name, studentId, singlePart } = importedRow;
+  const gridRow = store.getRow(studentId);
+  const { values: current, entry, isLocked } = gridRow;
+  const texts = buildImportEdit(gridRow, importedRow);
+  const editedEntry = { ...entry, ...texts };
+  const values = parseEntry(editedEntry, store.getState().sheet);
+  const detail = values.error
+    ? joinDetails(singlePart && `${PART_LABELS[singlePart.column]} ${singlePart.text}`, values.error)
+    : formatResult(values);
+  const row = { rowNumber, name, detail };
+  const isUnchanged = values.error ? dequal(editedEntry, entry) : dequal(values, current);
+  if (isUnchanged) return { ...row, badge: BADGES.unchanged };
   if (isLocked) {
     return {
       ...row,
@@ -30,9 +50,9 @@ function previewRow(store, { rowNumber, name, studentId, status, score, parts, r
     };
   }
 
-  const edit = [studentId, { ...formatMarkTexts(values), remark: values.remark }];
+  const edit = [studentId, texts];
   if (current.error || current.status === 'blank') return { ...row, edit, badge: BADGES.new };
-  return { ...row, edit, badge: BADGES.changed, detail: `From ${formatResult(current)} to ${row.detail}` };
+  return { ...row, edit, badge: BADGES.changed, detail: `From ${formatResult(current)} to ${detail}` };
 }
 
 export function ScoreImport({ store, sheet, roster, onClose }) {
@@ -44,7 +64,11 @@ export function ScoreImport({ store, sheet, roster, onClose }) {
     () => table && interpretScores(table, columns, { members: roster.members, max: totalMarks, split }),
     [table, columns, roster, totalMarks, split],
   );
-  const rows = result?.rows.map((row) => previewRow(store, row)) ?? [];
+  // A colleague's save changes what the import would replace.
+  useStore(store, (state) => state.evaluationsByStudentId);
+  const rows = [...(result?.rows ?? []), ...(result?.partialRows ?? [])]
+    .sort((first, second) => first.rowNumber - second.rowNumber)
+    .map((row) => previewRow(store, row));
   const edits = rows.map(({ edit }) => edit).filter(Boolean);
 
   function fillDraft() {

@@ -46,6 +46,12 @@ function describeEditor(evaluation, isLocked, staffById) {
   return joinDetails(`Left empty by ${name}`, isLocked && 'Only a teacher can enter it');
 }
 
+function describeMembership({ leftOn, joinedOn, gaps, isExpected }) {
+  if (leftOn) return 'Left the batch';
+  if (isExpected) return null;
+  return gaps ? 'Not in the batch on this date' : `Joined on ${formatShortDate(joinedOn)}`;
+}
+
 function describeRow({ evaluation, values, isChanged, isLocked }, { member, hasParts, staffById, staffId }) {
   const isColleagues =
     evaluation && !isChanged && !evaluation.pendingSaveId && getEditorId(evaluation) !== staffId;
@@ -54,7 +60,7 @@ function describeRow({ evaluation, values, isChanged, isLocked }, { member, hasP
     hasParts && values.status === 'absent' && 'Absent',
     values.remark,
     isColleagues && describeEditor(evaluation, isLocked, staffById),
-    member.leftOn ? 'Left the batch' : !member.isExpected && `Joined on ${formatShortDate(member.joinedOn)}`,
+    describeMembership(member),
   );
 }
 

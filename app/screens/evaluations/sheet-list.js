@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionDialog } from '../../components/ActionMenu';
-import { WAITING_BADGE } from '../../components/Badge';
 import { Dialog } from '../../components/Dialog';
 import { DateField } from '../../components/form/DateTimeField';
 import { LabelButton } from '../../components/LabelButton';
@@ -11,38 +10,34 @@ import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { ScreenGate } from '../../components/ScreenGate';
 import { useDocument } from '../../hooks/useDocuments';
-import { getSortedMembers, useRoster } from '../../hooks/useRosters';
+import { useRoster } from '../../hooks/useRosters';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRouteAction } from '../../hooks/useRouteAction';
 import { useIsOnline } from '../../hooks/useSession';
-import { useDraftStore } from '../../stores/draftStore';
-import { useOutboxStore } from '../../stores/outboxStore';
 import { formatDate } from '../../utils/formatDates';
-import { getSheetDraftKey, openSheet } from './sheetKeys';
-import { useSheetList } from './useSheetList';
-import { useSheetProgress } from './useSheetProgress';
-import { listSheetSaves } from './useSheetStore';
+import { openSheet } from './sheetKeys';
+import { useSheetBadges } from './useSheetBadges';
+import { useSheetList, useSheetSummary } from './useSheetList';
 
-function SheetRow({ sheet, roster, version }) {
+function SheetRow({ sheet, version }) {
   const navigation = useNavigation();
-  const { enteredCount, total } = useSheetProgress(sheet, getSortedMembers(roster), version);
-  const hasDraft = useDraftStore(({ draftsByKey }) => getSheetDraftKey(sheet) in draftsByKey);
-  const hasQueuedScores = useOutboxStore(({ saves }) => listSheetSaves(saves, sheet).length > 0);
+  const { id: sheetId, batchId, expectedCount, unexpectedIds } = sheet;
+  const progress = useSheetSummary('sheetProgress', { batchId, sheetId, unexpectedIds }, version);
+  const { enteredCount = 0, unexpectedCount = 0 } = progress ?? {};
+  const total = Math.max(enteredCount, expectedCount + unexpectedCount);
+  const badges = useSheetBadges(sheet);
   const unknownLabel = useIsOnline() ? 'Loading…' : 'Progress not loaded';
   return (
     <ListRow
       title={sheet.title}
       detail={`${formatDate(sheet.date)} · out of ${sheet.totalMarks}`}
-      badges={[
-        hasDraft && { label: 'Draft on this phone', tone: 'warning' },
-        (sheet.isWaiting || hasQueuedScores) && WAITING_BADGE,
-      ]}
+      badges={badges}
       onPress={() => openSheet(navigation, sheet)}
     >
       <Meter
         value={enteredCount}
         total={total}
-        label={enteredCount === null ? unknownLabel : `${enteredCount} of ${total} entered`}
+        label={progress ? `${enteredCount} of ${total} entered` : unknownLabel}
       />
     </ListRow>
   );
@@ -69,7 +64,7 @@ function GeneralSheetDialog({ batchId, onClose }) {
 function SheetList({ batch, roster }) {
   const batchId = batch.id;
   const createRouteAction = useRouteAction();
-  const { query, sheets, version, loadEarlier } = useSheetList(batchId);
+  const { query, sheets, version, loadEarlier } = useSheetList(batch, roster);
   const [dialog, setDialog] = useState(null);
   const addActions = [
     createRouteAction('Paper test', 'document-text-outline', 'ExamSetForm', { batchId }),
@@ -95,7 +90,7 @@ function SheetList({ batch, roster }) {
         }
         empty={{ icon: 'ribbon-outline', message: 'No tests or evaluations yet.' }}
         addAction={{ label: 'Add sheet', onPress: () => setDialog('add') }}
-        renderItem={(sheet) => <SheetRow key={sheet.id} sheet={sheet} roster={roster} version={version} />}
+        renderItem={(sheet) => <SheetRow key={sheet.id} sheet={sheet} version={version} />}
       />
       {dialog === 'add' && (
         <ActionDialog title="Add sheet" actions={addActions} onClose={() => setDialog(null)} />

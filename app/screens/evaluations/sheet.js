@@ -38,7 +38,12 @@ function useSheetMembers(store, roster, date) {
 
 function Sheet({ sheet, batch, roster, evaluations }) {
   const [view, setView] = useState('scores');
-  const { store, save } = useSheetStore({ sheet, batchName: batch.name, evaluations: evaluations.documents });
+  const { store, save } = useSheetStore({
+    sheet,
+    batchName: batch.name,
+    evaluations: evaluations.documents,
+    isLive: evaluations.isLive,
+  });
   const members = useSheetMembers(store, roster, sheet.date);
   const { split, totalMarks } = sheet;
   const maximum = split ? `out of ${split.creative} + ${split.mcq}` : `out of ${totalMarks}`;
@@ -63,7 +68,8 @@ function Sheet({ sheet, batch, roster, evaluations }) {
     <ScoreGrid
       store={store}
       sheet={sheet}
-      subtitle={joinDetails(batch.name, !sheet.examSetId && formatShortDate(sheet.date), maximum)}
+      context={joinDetails(batch.name, !sheet.examSetId && formatShortDate(sheet.date))}
+      maximum={maximum}
       members={members}
       onSave={save}
       onChangeView={setView}

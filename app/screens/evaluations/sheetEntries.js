@@ -20,15 +20,23 @@ export function formatMarkTexts({ status, score, parts }) {
 }
 
 export const ABSENT_EDIT = formatMarkTexts(ABSENT_SCORE);
+export const BLANK_EDIT = formatMarkTexts(BLANK_SCORE);
 
 export function buildEntry(evaluation) {
   const values = evaluation ?? BLANK_VALUES;
   return { ...formatMarkTexts(values), remark: values.remark, base: getBaseVersion(evaluation) };
 }
 
-/** A row has a total or parts, so typing in one clears the other. */
-export function buildCellEdit(column, text) {
-  return column === 'score' ? { score: text, creative: '', mcq: '' } : { [column]: text, score: '' };
+function hasParts({ creative, mcq }) {
+  return Boolean(creative || mcq);
+}
+
+/** A row has a total or parts, so typing in one clears the other. Erasing the parts restores a saved total. */
+export function buildCellEdit({ entry, evaluation }, column, text) {
+  if (column === 'score') return { score: text, creative: '', mcq: '' };
+  const savedEntry = buildEntry(evaluation);
+  const usesParts = hasParts({ ...entry, [column]: text }) || hasParts(savedEntry);
+  return { [column]: text, score: usesParts ? '' : savedEntry.score };
 }
 
 /** Puts `entry` on top of a colleague's `evaluation`, whose marks or remark stay if the entry left them alone. */
@@ -39,7 +47,11 @@ export function rebaseEntry(entry, evaluation) {
   const latest = buildEntry(evaluation);
   const versions = { base: buildEntry(baseValues), edited: entry, latest };
   const isBaseKnown = Boolean(baseValues) || !entry.base;
-  return { ...(isBaseKnown ? mergeEdits(versions, Object.keys(ABSENT_EDIT)) : entry), base: latest.base };
+  // Two people can each correct one part, but a total cannot be mixed with parts.
+  const linkedFields = Object.values(versions).every(({ creative, mcq }) => creative && mcq)
+    ? []
+    : Object.keys(BLANK_EDIT);
+  return { ...(isBaseKnown ? mergeEdits(versions, linkedFields) : entry), base: latest.base };
 }
 
 export function parseEntry(entry, { split, totalMarks }) {
@@ -47,14 +59,13 @@ export function parseEntry(entry, { split, totalMarks }) {
   if (remark.length > LIMITS.remarkLength) {
     return { error: `A remark has at most ${LIMITS.remarkLength} characters` };
   }
-  const hasParts = Boolean(entry.creative || entry.mcq);
-  if (hasParts && !split) {
+  if (hasParts(entry) && !split) {
     return { error: `This test no longer has parts. Enter the total of ${entry.creative} and ${entry.mcq}.` };
   }
   return {
     parts: null,
     remark,
-    ...(hasParts ? parseParts(entry, split) : parseScore(entry.score, totalMarks)),
+    ...(hasParts(entry) ? parseParts(entry, split) : parseScore(entry.score, totalMarks)),
   };
 }
 

@@ -1,13 +1,21 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand';
 import { isEntered } from '@batchslate/functions/domain/results';
-import { buildEntry, createRowSelector, rebaseEntry } from './sheetEntries';
+import { getBaseVersion } from '@batchslate/functions/domain/versions';
+import { buildCellEdit, buildEntry, createRowSelector, rebaseEntry } from './sheetEntries';
 
 const UNDO_DEPTH = 100;
 
+/** Tells a change from another device from the queueing, confirmation or rejection of this one's save. */
+function isRemoteChange(previous, next) {
+  return Boolean(next) && next.saveId !== previous?.saveId && !next.pendingSaveId && !previous?.isWaiting;
+}
+
 /**
- * The editing state of one open sheet. `context` is `{ sheet, staff, evaluationsByStudentId }`;
- * `entries` holds, by student id, only the rows that the person has edited.
+ * The editing state of one open sheet. `context` is `{ sheet, staff, evaluationsByStudentId, isLive }`.
+ * - entries: by student id, only the rows that the person has edited.
+ * - unseenChange: `{ studentId, base }` once the active row has changed under the cursor. The person
+ *   is looking at a paper, so their next edit is based on the version before it, and conflicts.
  */
 export function createSheetStore(context, initialEntries = {}) {
   const store = createStore(() => ({
@@ -15,6 +23,7 @@ export function createSheetStore(context, initialEntries = {}) {
     entries: initialEntries,
     undoSteps: [],
     activeCell: null,
+    unseenChange: null,
     prefersParts: true,
     isDraftKept: true,
     saveError: null,
@@ -58,14 +67,54 @@ export function createSheetStore(context, initialEntries = {}) {
 
   /** `edits` is a list of `[studentId, changed texts]`. */
   function editRows(edits, undoKey) {
+    const { unseenChange } = store.getState();
     const entries = { ...store.getState().entries };
     for (const [studentId, texts] of edits) {
       const { entry, evaluation, isChanged } = getRow(studentId);
       const savedEntry = buildEntry(evaluation);
-      entries[studentId] = { ...entry, ...texts, base: isChanged ? entry.base : savedEntry.base };
+      const seenBase = unseenChange?.studentId === studentId ? unseenChange.base : savedEntry.base;
+      entries[studentId] = { ...entry, ...texts, base: isChanged ? entry.base : seenBase };
       if (dequal(entries[studentId], savedEntry)) delete entries[studentId];
     }
     replaceEntries(entries, undoKey);
+  }
+
+  function editCell({ studentId, column }, text) {
+    editRows([[studentId, buildCellEdit(getRow(studentId), column, text)]], `${studentId}/${column}`);
+  }
+
+  /** Drops the entries that equal what the server has, as when a colleague saved the same score. */
+  function dropRedundantEntries() {
+    const { entries, activeCell, isLive } = store.getState();
+    const keptEntries = Object.entries(entries).filter(
+      ([studentId]) => studentId === activeCell?.studentId || getRow(studentId).isChanged,
+    );
+    if (isLive && keptEntries.length < Object.keys(entries).length) {
+      store.setState({ entries: Object.fromEntries(keptEntries) });
+    }
+  }
+
+  /** `cell` is `{ studentId, column }` or null. Leaving a cell ends its undo step. */
+  function activateCell(cell) {
+    const { activeCell, unseenChange, undoSteps } = store.getState();
+    if (dequal(cell, activeCell)) return;
+    store.setState({
+      activeCell: cell,
+      unseenChange: cell?.studentId === activeCell?.studentId ? unseenChange : null,
+      undoSteps: undoSteps.map(({ entries }) => ({ entries })),
+    });
+    dropRedundantEntries();
+  }
+
+  function applyContext(nextContext) {
+    const { activeCell, unseenChange, evaluationsByStudentId } = store.getState();
+    const studentId = activeCell?.studentId;
+    const previous = evaluationsByStudentId.get(studentId);
+    const isUnseen = isRemoteChange(previous, nextContext.evaluationsByStudentId.get(studentId));
+    store.setState({
+      ...nextContext,
+      unseenChange: unseenChange ?? (isUnseen ? { studentId, base: getBaseVersion(previous) } : null),
+    });
   }
 
   function resolveConflicts(studentIds, { shouldKeepMine }) {
@@ -75,6 +124,7 @@ export function createSheetStore(context, initialEntries = {}) {
       else if (!shouldKeepMine) delete entries[studentId];
     }
     replaceEntries(entries);
+    if (studentIds.includes(store.getState().unseenChange?.studentId)) store.setState({ unseenChange: null });
   }
 
   function undoEdit() {
@@ -107,6 +157,10 @@ export function createSheetStore(context, initialEntries = {}) {
     selectEnteredCount,
     getRow,
     editRows,
+    editCell,
+    dropRedundantEntries,
+    activateCell,
+    applyContext,
     resolveConflicts,
     undoEdit,
     adoptEntries,

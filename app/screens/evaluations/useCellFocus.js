@@ -30,7 +30,7 @@ function createCellFocus(store, listRef, layoutRef) {
   function focusCell(cell) {
     const input = inputsByKey.get(getCellKey(cell));
     awaitedCell = input ? null : cell;
-    store.setState({ activeCell: cell });
+    store.activateCell(cell);
     input?.focus();
     scrollToRow(cell.studentId);
   }
@@ -64,7 +64,7 @@ function createCellFocus(store, listRef, layoutRef) {
     else if (step > 0) {
       hasReachedEnd = true;
       Keyboard.dismiss();
-      store.setState({ activeCell: null });
+      store.activateCell(null);
     }
   }
 
@@ -82,7 +82,7 @@ function createCellFocus(store, listRef, layoutRef) {
     // Absent acts on the active row, so a row that is no longer listed must not stay active.
     const { activeCell } = store.getState();
     if (activeCell && !layoutRef.current.members.some(({ id }) => id === activeCell.studentId)) {
-      store.setState({ activeCell: null });
+      store.activateCell(null);
     }
     if (awaitedCell) scrollToRow(awaitedCell.studentId);
   }
@@ -100,6 +100,8 @@ export function useCellFocus(store, members, columns) {
     layoutRef.current = { members, columns };
   }, [members, columns]);
   useEffect(() => focus.handleListChange(), [focus, members]);
+  // The store outlives the grid, which comes back at its first row.
+  useLayoutEffect(() => () => store.activateCell(null), [store]);
 
   return { listRef, focus };
 }

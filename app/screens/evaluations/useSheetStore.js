@@ -45,7 +45,7 @@ async function saveChangedRows(store, label) {
 }
 
 /** Connects a sheet's editing state to its stored draft and to the outbox. */
-export function useSheetStore({ sheet, batchName, evaluations }) {
+export function useSheetStore({ sheet, batchName, evaluations, isLive }) {
   const staff = useCurrentStaff();
   const draftKey = getSheetDraftKey(sheet);
   const label = `Scores: ${sheet.title}, ${batchName}`;
@@ -53,13 +53,14 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
     () => ({
       sheet,
       staff,
+      isLive,
       evaluationsByStudentId: new Map(evaluations.map((evaluation) => [evaluation.studentId, evaluation])),
     }),
-    [sheet, staff, evaluations],
+    [sheet, staff, evaluations, isLive],
   );
   const [store] = useState(() => createSheetStore(context, getDraft(draftKey)?.data.entries));
   const { run } = useAction(useCallback((saveError) => store.setState({ saveError }), [store]));
-  useLayoutEffect(() => store.setState(context), [store, context]);
+  useLayoutEffect(() => store.applyContext(context), [store, context]);
 
   const keepDraft = useCallback(
     async (entries) => {
@@ -80,6 +81,7 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
     () => store.subscribe(({ entries }, previous) => entries !== previous.entries && keepDraft(entries)),
     [store, keepDraft],
   );
+  useEffect(() => store.dropRedundantEntries(), [store, context]);
 
   useEffect(
     () =>
@@ -94,13 +96,15 @@ export function useSheetStore({ sheet, batchName, evaluations }) {
   const rejectedSaves = useOutboxStore(useShallow((state) => selectRejectedSaves(state, sheet)));
   useEffect(() => {
     if (rejectedSaves.length === 0) return;
-    const entries = restoreEntries(rejectedSaves, store.getState().entries);
+    const { code, message } = rejectedSaves.find((save) => save.rejection).rejection;
     store.setState({
-      entries,
+      entries: restoreEntries(rejectedSaves, store.getState().entries),
       undoSteps: [],
-      saveError: rejectedSaves.find((save) => save.rejection).rejection.message,
+      // Rows that differ show as conflicts, so this is read only when none does.
+      saveError: code === 'stale' ? 'A colleague saved first. Tap Save again.' : message,
     });
-    keepDraft(entries).then((isKept) => isKept && discardSaves(rejectedSaves));
+    store.dropRedundantEntries();
+    keepDraft(store.getState().entries).then((isKept) => isKept && discardSaves(rejectedSaves));
   }, [store, rejectedSaves, keepDraft]);
 
   return { store, save: useCallback(() => run(() => saveChangedRows(store, label)), [run, store, label]) };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
+import { requireScoresStayValid } from '@batchslate/functions/domain/examSets';
 import { examSetFieldsSchema } from '@batchslate/functions/domain/schemas/exams';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { BatchSelectField } from '../../components/form/BatchSelectField';
@@ -8,16 +9,27 @@ import { FieldPair } from '../../components/form/Field';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ScreenGate } from '../../components/ScreenGate';
-import { useDocument } from '../../hooks/useDocuments';
+import { useDocument, useDocuments } from '../../hooks/useDocuments';
 import { useInstituteClock } from '../../hooks/useLookups';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useRoster } from '../../hooks/useRosters';
 import { joinDetails } from '../../utils/formatText';
+import { getSheetQuery } from '../evaluations/sheetKeys';
 import { QuestionChooser } from './QuestionChooser';
 import { TotalFields } from './TotalFields';
 
 function ExamSetForm({ record, batchId = '' }) {
   const navigation = useNavigation();
   const { date } = useInstituteClock();
+  const [evaluationsName, evaluationsParams] = getSheetQuery({ batchId, examSetId: record?.id });
+  const { documents: evaluations } = useDocuments(evaluationsName, record ? evaluationsParams : null);
+  const members = useRoster(record?.batchId).document?.members ?? {};
+
+  function checkAndSave(fields, save) {
+    if (record) requireScoresStayValid({ stored: record, fields, evaluations, members });
+    // The server builds `itemMarks` itself; this copy shows while the save is queued.
+    return save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } });
+  }
 
   function leaveForm({ id, fields }) {
     const sheetParams = { batchId: fields.batchId, examSetId: id };
@@ -33,9 +45,7 @@ function ExamSetForm({ record, batchId = '' }) {
     record,
     defaults: { title: '', batchId, date, itemIds: [], itemMarks: {}, totalMarks: '', split: null },
     linkedFields: ['itemIds', 'itemMarks', 'totalMarks', 'split'],
-    // The server builds `itemMarks` itself; this copy shows while the save is queued.
-    wrapSave: (fields, save) =>
-      save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } }),
+    wrapSave: checkAndSave,
     onSaved: leaveForm,
   });
   const [itemIds, totalMarks] = useWatch({ control: form.methods.control, name: ['itemIds', 'totalMarks'] });

@@ -64,7 +64,7 @@ export function ResultsMatrix({ sheets, students }) {
             </Animated.View>
             {sheets.map((sheet) => (
               <Touchable key={sheet.id} onPress={() => openSheet(navigation, sheet)} style={cellStyle}>
-                <AppText variant="tag" isCentered>
+                <AppText variant="tag" isCentered style={styles.title}>
                   {sheet.title}
                 </AppText>
                 <MutedText
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
   },
   heading: { backgroundColor: COLORS.primarySoft },
   name: { minHeight: SIZE.touchTarget, padding: SPACING.sm },
+  title: { maxWidth: '100%' },
   cell: { padding: SPACING.xs },
 });

@@ -2,15 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { groupBy } from '@batchslate/functions/domain/collections';
 import { getSheetId } from '@batchslate/functions/domain/sheets';
 import { formatCount } from '@batchslate/functions/domain/text';
-import { WAITING_BADGE } from '../../components/Badge';
+import { REJECTED_BADGE, WAITING_BADGE } from '../../components/Badge';
+import { forgetFailedUpload, getUploadDraftKey } from '../../services/saves/contentUploads';
 import { discardSaves, retrySave } from '../../services/saves/outbox';
 import { listSendableSaves } from '../../services/saves/saveDependencies';
+import { countSavedRows } from '../../services/saves/saveTypes';
 import { removeDraft } from '../../services/storage/drafts';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
+import { useUploadStore } from '../../stores/uploadStore';
 import { joinDetails } from '../../utils/formatText';
 
+const IN_FLIGHT_REASON = 'Already on its way';
 // These causes can pass without any change to the save itself.
 const RETRYABLE_CODES = ['server-error', 'forbidden', 'not-authorized'];
 
@@ -20,8 +24,8 @@ function getRecordKey({ name, input }) {
 }
 
 function describeSize(recordSaves) {
-  const rows = recordSaves.flatMap(({ input }) => input.rows ?? []);
-  if (rows.length > 0) return formatCount(new Set(rows.map(({ studentId }) => studentId)).size, 'row');
+  const rowCount = countSavedRows(recordSaves);
+  if (rowCount > 0) return formatCount(rowCount, 'row');
   return recordSaves.length > 1 && formatCount(recordSaves.length, 'edit');
 }
 
@@ -40,6 +44,7 @@ export function useUnsentWork() {
   const navigation = useNavigation();
   const { saves, inFlightSaveId } = useOutboxStore();
   const draftsByKey = useDraftStore((state) => state.draftsByKey);
+  const uploadsByItemId = useUploadStore();
   const sendableSaves = listSendableSaves(saves);
 
   function describeSaves(recordSaves) {
@@ -56,22 +61,27 @@ export function useUnsentWork() {
         rejection?.message,
         isHeld && 'Waits for an earlier save that was not stored',
       ),
-      badge: rejection ? { label: 'Not stored', tone: 'error' } : WAITING_BADGE,
+      badge: rejection ? REJECTED_BADGE : WAITING_BADGE,
       open: rejection && (() => navigation.navigate(route.name, params)),
       retry: RETRYABLE_CODES.includes(rejection?.code) && (() => retrySave(save)),
       discard: () => confirmAndDiscard(label, () => discardSaves(recordSaves)),
-      discardBlocker: recordSaves.some((each) => each.saveId === inFlightSaveId) && 'Already on its way',
+      discardBlocker: recordSaves.some((each) => each.saveId === inFlightSaveId) && IN_FLIGHT_REASON,
     };
   }
 
   function describeDraft([key, { label, route }]) {
+    const itemId = route.params?.itemId;
+    const isUpload = key === getUploadDraftKey(itemId);
+    const isUploading = isUpload && uploadsByItemId[itemId]?.hasFailed === false;
     return {
       id: key,
       label,
       detail: 'Open it to finish and send it',
       badge: { label: 'Draft on this phone' },
       open: () => navigation.navigate(route.name, route.params),
-      discard: () => confirmAndDiscard(label, () => removeDraft(key)),
+      discard: () =>
+        confirmAndDiscard(label, () => (isUpload ? forgetFailedUpload(itemId) : removeDraft(key))),
+      discardBlocker: isUploading && IN_FLIGHT_REASON,
     };
   }
 

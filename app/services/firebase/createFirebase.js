@@ -6,8 +6,8 @@ import { getFunctions } from 'firebase/functions';
 import { createAuthPersistence } from './authPersistence';
 
 /**
- * `firestore` runs the listeners. `firestoreLite` runs everything else, each as one HTTP request;
- * the full client would first spend two round trips on opening its write stream.
+ * `firestoreLite` sends writes and an export's pages, each as one HTTP request. The full client would
+ * spend two round trips on opening its write stream, and pass every page through its local store.
  */
 export function createFirebase(options) {
   const app = initializeApp(options);

@@ -1,31 +1,62 @@
-import * as sdk from 'firebase/firestore/lite';
-import pTimeout from 'p-timeout';
-import { ConnectionError } from '../errors';
+import * as sdk from 'firebase/firestore';
+import { convertReadError } from '../errors';
 import { getServices } from '../registry';
 import { buildQuery } from './buildQuery';
 import { convertToPlainData } from './firestoreData';
 
-// The SDK sets no timeout, so a request into a dead connection would never settle.
-const READ_TIMEOUT_MS = 90000;
-const REFUSAL_CODES = ['permission-denied', 'failed-precondition'];
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-async function runQuery(sendRequest, subquery, extraConstraints = []) {
-  const query = sdk.query(buildQuery(sdk, getServices().firestoreLite, subquery), ...extraConstraints);
+function buildFullQuery(subquery) {
+  return buildQuery(sdk, getServices().firestore, subquery);
+}
+
+/**
+ * Reports only snapshots that the server has confirmed, because a cached one may be empty or
+ * partial. An unchanged document keeps its identity, so memoized rows do not render again.
+ */
+export function listenToSubquery(subquery, onDocuments, onError) {
+  const convertedById = new Map();
+  function convertDocument(document) {
+    if (!convertedById.has(document.id)) convertedById.set(document.id, convertToPlainData(document.data()));
+    return convertedById.get(document.id);
+  }
+  function handleSnapshot(snapshot) {
+    for (const change of snapshot.docChanges()) convertedById.delete(change.doc.id);
+    if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) {
+      onDocuments(snapshot.docs.map(convertDocument));
+    }
+  }
+  return sdk.onSnapshot(buildFullQuery(subquery), LISTEN_OPTIONS, handleSnapshot, onError);
+}
+
+/** Calls `onChange({ isConnected, document })`; `document` is current only while connected. */
+export function listenToDocument(collectionName, id, onChange, onError) {
+  const handleSnapshot = (snapshot) =>
+    onChange({
+      isConnected: !snapshot.metadata.fromCache,
+      document: convertToPlainData(snapshot.data() ?? null),
+    });
+  return sdk.onSnapshot(
+    sdk.doc(getServices().firestore, collectionName, id),
+    LISTEN_OPTIONS,
+    handleSnapshot,
+    onError,
+  );
+}
+
+export async function fetchSubquery(subquery) {
   try {
-    return await pTimeout(sendRequest(query), { milliseconds: READ_TIMEOUT_MS });
+    const snapshot = await sdk.getDocsFromServer(buildFullQuery(subquery));
+    return snapshot.docs.map((document) => convertToPlainData(document.data()));
   } catch (error) {
-    throw REFUSAL_CODES.includes(error.code) ? error : new ConnectionError(error);
+    throw convertReadError(error);
   }
 }
 
-/** With `page` (`{ size, afterId }`), returns that page in document id order. */
-export async function fetchSubquery(subquery, page) {
-  const pageConstraints = page ? [sdk.orderBy(sdk.documentId()), sdk.limit(page.size)] : [];
-  if (page?.afterId) pageConstraints.push(sdk.startAfter(page.afterId));
-  const snapshot = await runQuery(sdk.getDocs, subquery, pageConstraints);
-  return snapshot.docs.map((document) => convertToPlainData(document.data()));
-}
-
 export async function countSubquery(subquery) {
-  return (await runQuery(sdk.getCount, subquery)).data().count;
+  try {
+    return (await sdk.getCountFromServer(buildFullQuery(subquery))).data().count;
+  } catch (error) {
+    throw convertReadError(error);
+  }
 }

@@ -1,15 +1,14 @@
 import { doc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
 import { buildAuthoredDocument } from '@batchslate/functions/domain/authoredDocuments';
+import { ConnectionError } from '../errors';
 import { getServices } from '../registry';
 import { convertToFirestoreData } from './firestoreData';
 
+// The SDK sets no timeout, so a request into a dead connection would never settle.
 const COMMIT_TIMEOUT_MS = 20000;
 
-/**
- * Stores `writes` (`{ change, stored }`) in one write batch. Resolves to false if it was refused
- * or not answered; an unanswered one may still land.
- */
+/** Stores `writes` (`{ change, stored }`) in one write batch. Resolves to false if the request failed. */
 export function commitAuthoredWrites(type, { writes, staff, saveId }) {
   const { firestoreLite } = getServices();
   const batch = writeBatch(firestoreLite);
@@ -24,8 +23,9 @@ export function commitAuthoredWrites(type, { writes, staff, saveId }) {
     });
     batch.set(doc(firestoreLite, type.collection, change.id), document);
   }
-  return pTimeout(batch.commit(), { milliseconds: COMMIT_TIMEOUT_MS }).then(
+  const outcome = batch.commit().then(
     () => true,
     () => false,
   );
+  return pTimeout(outcome, { milliseconds: COMMIT_TIMEOUT_MS, message: new ConnectionError() });
 }

@@ -1,5 +1,5 @@
 import { indexById } from '@batchslate/functions/domain/collections';
-import { listenToSubquery } from '../firebase/firestoreListeners';
+import { listenToSubquery } from '../firebase/firestoreReads';
 import { restrictToChanges } from './resolveQuery';
 
 // The SDK keeps its own copy of a listener's documents, and a long outage downloads them again.

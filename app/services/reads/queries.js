@@ -4,6 +4,7 @@ const BATCH_LIST_SCOPE = { field: 'batchIds', operator: 'array-contains-any' };
 
 const IN_BATCH = { field: 'batchId', param: 'batchId' };
 const ON_SHEET = { field: 'sheetId', param: 'sheetId' };
+const IS_ENTERED = { field: 'status', operator: 'in', value: ['scored', 'absent'] };
 const IN_TOPIC = { field: 'topicId', param: 'topicId' };
 
 /**
@@ -82,9 +83,10 @@ export const QUERIES = {
   latestExamSets: { collection: 'examSets', scope: BATCH_SCOPE, orderBy: ['date', 'desc'] },
 
   sheetEvaluations: { collection: 'evaluations', filters: [IN_BATCH, ON_SHEET] },
-  enteredEvaluations: {
+  enteredEvaluations: { collection: 'evaluations', filters: [IN_BATCH, ON_SHEET, IS_ENTERED] },
+  enteredEvaluationsOfStudents: {
     collection: 'evaluations',
-    filters: [IN_BATCH, ON_SHEET, { field: 'status', operator: 'in', value: ['scored', 'absent'] }],
+    filters: [IN_BATCH, ON_SHEET, IS_ENTERED, { field: 'studentId', operator: 'in', param: 'studentIds' }],
   },
   latestEvaluations: { collection: 'evaluations', filters: [IN_BATCH], orderBy: ['updatedAt', 'desc'] },
   generalEvaluationsBefore: {
@@ -100,15 +102,6 @@ export const QUERIES = {
       { field: 'date', operator: '<=', param: 'toDate' },
     ],
     orderBy: ['date', 'asc'],
-  },
-  evaluationsOfStudents: {
-    collection: 'evaluations',
-    filters: [
-      IN_BATCH,
-      { field: 'studentId', operator: 'in', param: 'studentIds' },
-      { field: 'date', operator: '>=', param: 'fromDate' },
-      { field: 'date', operator: '<', param: 'beforeDate' },
-    ],
   },
   evaluationsOfSheets: {
     collection: 'evaluations',

@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { DAY_MS } from '@batchslate/functions/domain/dates';
 import { hasRevisions } from '@batchslate/functions/domain/revisions';
-import { listenToSubquery } from '../firebase/firestoreListeners';
+import { listenToSubquery } from '../firebase/firestoreReads';
 import { listenToChanges } from './changeListener';
 import { matchesSubqueries, mergeDocuments } from './resolveQuery';
 

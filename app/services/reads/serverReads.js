@@ -1,4 +1,5 @@
 import { getCurrentStaff } from '../../stores/sessionStore';
+import { fetchPage } from '../firebase/firestorePages';
 import { countSubquery, fetchSubquery } from '../firebase/firestoreReads';
 import { mergeDocuments, resolveQuery } from './resolveQuery';
 
@@ -20,12 +21,10 @@ export async function countDocuments(name, params = {}) {
 /** Passes each page of an unordered query to `handlePage`, so that no result is held whole. */
 export async function fetchPages(name, params, handlePage) {
   for (const subquery of resolveQuery(getCurrentStaff(), name, params)) {
-    let afterId = null;
-    for (let size = FIRST_PAGE_SIZE; ; size = Math.min(size * 2, MAX_PAGE_SIZE)) {
-      const documents = await fetchSubquery(subquery, { size, afterId });
-      handlePage(documents);
-      if (documents.length < size) break;
-      afterId = documents.at(-1).id;
+    let page = { lastId: null, hasMore: true };
+    for (let size = FIRST_PAGE_SIZE; page.hasMore; size = Math.min(size * 2, MAX_PAGE_SIZE)) {
+      page = await fetchPage(subquery, { size, afterId: page.lastId });
+      handlePage(page.documents);
     }
   }
 }

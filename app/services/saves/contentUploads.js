@@ -35,7 +35,7 @@ async function attachFile({ id, topicId }, { file, fileKey, shouldPublish }) {
   const item = (await fetchDocuments('topicContent', { topicId })).find((candidate) => candidate.id === id);
   if (!item) throw new DomainError('not-found', 'This item has been deleted');
   if (item.fileKey === fileKey) return;
-  const published = shouldPublish && item.batchIds.length > 0;
+  const published = (shouldPublish || item.published) && item.batchIds.length > 0;
   const input = buildContentSave(item, {
     fileKey,
     fileName: file.name,

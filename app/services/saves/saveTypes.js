@@ -29,3 +29,8 @@ export function listSaveChanges({ name, input }) {
   if (!changesByInput.has(input)) changesByInput.set(input, SAVE_TYPES[name].listChanges(input));
   return changesByInput.get(input);
 }
+
+/** Counts the students whose scores are in `saves`. */
+export function countSavedRows(saves) {
+  return new Set(saves.flatMap(({ input }) => input.rows ?? []).map(({ studentId }) => studentId)).size;
+}

@@ -15,10 +15,14 @@ import { listSaveChanges, SAVE_TYPES } from './saveTypes';
 export const ANSWER_TIMEOUT_MS = 4000;
 const SERVER_ERROR_RETRY_COUNT = 2;
 
+// An unanswered write may still be uploading, so its repeat goes as a command, which is much smaller.
+const attemptedSaves = new WeakSet();
+
 /** Resolves to true if `save` was stored as a client write. The rules do not say why they deny one. */
 async function tryDirectWrite(save, staff) {
   const type = AUTHORED_TYPES[save.name];
-  if (!type) return false;
+  if (!type || attemptedSaves.has(save)) return false;
+  attemptedSaves.add(save);
   const cachedById = indexById(listCachedDocuments(type.collection));
   const writes = listSaveChanges(save).map((change) => ({
     change,
@@ -31,12 +35,14 @@ async function tryDirectWrite(save, staff) {
 }
 
 /** A server error is usually lock contention, which passes. */
-async function callCommand(command, retryCount = SERVER_ERROR_RETRY_COUNT) {
+async function callCommand(command, staff, retryCount = SERVER_ERROR_RETRY_COUNT) {
+  // Someone else may have signed in during an earlier attempt, and the call would carry their token.
+  if (getCurrentStaff()?.id !== staff.id) throw new ConnectionError();
   try {
     return await callFunction('runCommand', command);
   } catch (error) {
     if (error.code !== 'server-error' || retryCount === 0) throw error;
-    return callCommand(command, retryCount - 1);
+    return callCommand(command, staff, retryCount - 1);
   }
 }
 
@@ -49,7 +55,9 @@ export async function sendSave(save, onAnswerLate) {
     onAnswerLate?.();
   }, ANSWER_TIMEOUT_MS);
   try {
-    const result = (await tryDirectWrite(save, staff)) ? {} : await callCommand({ saveId, name, input });
+    const result = (await tryDirectWrite(save, staff))
+      ? {}
+      : await callCommand({ saveId, name, input }, staff);
     removeFiles(obsoleteFileKeys);
     if (SAVE_TYPES[name] && getCurrentStaff()?.id === staff.id) {
       retainConfirmedSave(save);

@@ -1,7 +1,12 @@
 import { getZonedDateTime } from '../../domain/dates.js';
 import { DomainError } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
-import { buildMember, getEnrollmentId, getNextRollNumber } from '../../domain/rosters.js';
+import {
+  buildMember,
+  buildReturningMember,
+  getEnrollmentId,
+  getNextRollNumber,
+} from '../../domain/rosters.js';
 import { formatNumber } from '../../domain/text.js';
 
 /**
@@ -15,12 +20,10 @@ export function enrollStudents(context, { batch, roster, timeZone, entries }) {
   let nextRollNumber = getNextRollNumber(usedRolls);
 
   for (const { student, isNew, roll } of entries) {
-    // A returning student gets their own roll and join date back, so old results stay theirs.
     const pastMember = members[student.id];
-    members[student.id] = buildMember(
-      student,
-      pastMember ?? { roll: roll || String(nextRollNumber++), joinedOn: today },
-    );
+    members[student.id] = pastMember
+      ? buildReturningMember(student, pastMember, today)
+      : buildMember(student, { roll: roll || String(nextRollNumber++), joinedOn: today });
 
     if (isNew) context.createRecord('students', student.id, { ...student, batchIds: [batch.id] });
     else context.updateDocument('students', student.id, { batchIds: [...student.batchIds, batch.id] });
