@@ -1,7 +1,7 @@
 import { groupBy } from '@batchslate/functions/domain/collections';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { listMembers, normalizeRoll } from '@batchslate/functions/domain/rosters';
-import { parseParts, parseScore } from '@batchslate/functions/domain/scores';
+import { parseParts, parseScore, PART_LABELS } from '@batchslate/functions/domain/scores';
 import { normalizeDigits, normalizeText } from '@batchslate/functions/domain/text';
 import { guessIdentityColumns, isColumnOf, isScoreLike, listHeadedColumns } from './tableColumns.js';
 import { createTableProblem, interpretRows, readTableFile } from './tableReader.js';
@@ -63,9 +63,9 @@ function readMarks(texts, { max, split, columns }) {
   const total = parseScore(texts.score, max);
   if (!texts.creative && !texts.mcq) return { parts: null, ...total };
   const marks = parseParts(texts, split);
-  if (marks.isIncomplete && columns[marks.column] === null && total.status === 'blank') {
-    const column = marks.column === 'mcq' ? 'creative' : 'mcq';
-    return { singlePart: { column, text: texts[column] } };
+  const [column, otherColumn] = Object.keys(PART_LABELS).filter((part) => columns[part] !== null);
+  if (!otherColumn && total.status === 'blank' && (!marks.error || marks.isIncomplete)) {
+    return marks.status === 'blank' ? marks : { singlePart: { column, text: texts[column] } };
   }
   const contradictsTotal = !marks.error && total.status !== 'blank' && total.score !== marks.score;
   return contradictsTotal ? { error: `The parts do not add up to ${texts.score}` } : marks;

@@ -60,6 +60,13 @@ test('a row with a remark and no score carries only the remark', () => {
   expect(partialRows).toMatchObject([{ remark: 'Paper missing' }]);
 });
 
+test.each(['7', 'A'])('%s in a lone MCQ column fills only that part', (text) => {
+  expect(readText(`Roll,MCQ\n1,${text}`, { creative: 12, mcq: 8 })).toMatchObject({
+    rows: [],
+    partialRows: [{ singlePart: { column: 'mcq', text } }],
+  });
+});
+
 test('reads creative and MCQ columns as parts', () => {
   expect(readText('Roll,CQ,MCQ,Total\n1,9,7,16', { creative: 12, mcq: 8 }).rows).toMatchObject([
     { score: 16, parts: { creative: 9, mcq: 7 } },

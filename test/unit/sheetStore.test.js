@@ -145,3 +145,49 @@ test.each([
   store.dropRedundantEntries();
   expect(Object.keys(store.getState().entries)).toEqual(expectedIds);
 });
+
+test('keeping my score in a conflict keeps it even when it equals the earlier one', () => {
+  const store = createStore();
+  deliverScore(store, 10, 1);
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 15, 2);
+  typeScore(store, '10');
+  store.resolveConflicts(['mitu'], { shouldKeepMine: true });
+  expect(store.getRow('mitu')).toMatchObject({ hasConflict: false, values: { score: 10 } });
+});
+
+test('a colleague’s correction of my unconfirmed save conflicts with my next edit', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 5, 1, { pendingSaveId: 'save-1', isWaiting: true });
+  deliverScore(store, 7, 2);
+  typeScore(store, '6');
+  expect(store.getRow('mitu').hasConflict).toBe(true);
+});
+
+test('my own earlier score that loads under the cursor is no conflict', () => {
+  const store = createStore();
+  store.activateCell(SCORE_CELL);
+  deliverScore(store, 10, 1, { evaluatedBy: teacher.id });
+  typeScore(store, '11');
+  expect(store.getRow('mitu').hasConflict).toBe(false);
+});
+
+test('erasing a mistyped part restores a total that is only in the draft', () => {
+  const store = createStore();
+  deliverScore(store, 50, 1);
+  typeScore(store, '65');
+  store.editCell(CREATIVE_CELL, '4');
+  store.editCell(CREATIVE_CELL, '');
+  expect(store.getRow('mitu').values.score).toBe(65);
+});
+
+test('undo does not bring back a score that a colleague’s equal one made redundant', () => {
+  const store = createStore();
+  typeScore(store, '12');
+  store.editRows([['rafi', { score: '5' }]]);
+  deliverScore(store, 12, 1);
+  store.dropRedundantEntries();
+  store.undoEdit();
+  expect(store.getState().entries).toEqual({});
+});

@@ -11,11 +11,7 @@ import { BLANK_EDIT } from './sheetEntries';
 const ROW_STEPS_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
 const COLUMNS_BY_KEY = { ArrowLeft: 'creative', ArrowRight: 'mcq' };
 
-function describeCell(
-  { studentId, entry, evaluation, values, isLocked },
-  column,
-  { activeCell, unseenChange, entries },
-) {
+function describeCell({ studentId, entry, values, isLocked }, column, { activeCell, arrivedSaveId }) {
   const isActive = activeCell?.studentId === studentId && activeCell.column === column;
   const isAbsent = values.status === 'absent';
   const showsReading = column === 'score' && (values.parts || (isAbsent && !isActive));
@@ -29,7 +25,7 @@ function describeCell(
     isAbsent,
     isInvalid,
     isLocked,
-    arrivedSaveId: isActive && unseenChange && !entries[studentId] ? evaluation?.saveId : null,
+    arrivedSaveId: isActive ? arrivedSaveId : null,
   };
 }
 
@@ -44,14 +40,22 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
     useShallow((state) => describeCell(store.selectRow(state, studentId), column, state)),
   );
   const inputRef = useRef(null);
+  const hasTypedRef = useRef(false);
   const { fontScale } = useWindowDimensions();
   useEffect(() => focus.registerInput({ studentId, column }, inputRef.current), [focus, studentId, column]);
-  // The next digit must not be joined to a score that arrived under the cursor.
   useEffect(() => {
-    if (arrivedSaveId && inputRef.current.isFocused()) selectText(inputRef.current, shownText);
-  }, [arrivedSaveId, shownText]);
+    if (arrivedSaveId && inputRef.current.isFocused()) {
+      selectText(inputRef.current, store.getRow(studentId).entry[column]);
+    }
+  }, [arrivedSaveId, store, studentId, column]);
+
+  function handleChangeText(text) {
+    hasTypedRef.current = true;
+    store.editCell({ studentId, column }, text);
+  }
 
   function handleFocus() {
+    hasTypedRef.current = false;
     store.activateCell({ studentId, column });
     // selectTextOnFocus acts after a timer in a browser and at the next layout on Android. Either can
     // come after the first digit, which the second would then replace.
@@ -60,10 +64,9 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
 
   function handleKeyPress(event) {
     const { key } = event.nativeEvent;
-    // An absence, or a total without parts, has no text in a part's cell that could be erased.
-    const { entry, values } = store.getRow(studentId);
-    const hasHiddenMark = column !== 'score' && entry.score !== '' && !values.parts;
-    if (key === 'Backspace' && hasHiddenMark && !isLocked) store.editRows([[studentId, BLANK_EDIT]]);
+    // An absence has no text in a part's cell that could be erased.
+    const canClearAbsence = isAbsent && shownText === '' && !isLocked && !hasTypedRef.current;
+    if (key === 'Backspace' && canClearAbsence) store.editRows([[studentId, BLANK_EDIT]]);
     else if (ROW_STEPS_BY_KEY[key]) focus.moveToRow(ROW_STEPS_BY_KEY[key]);
     else if (COLUMNS_BY_KEY[key] && column !== 'score') {
       focus.focusCell({ studentId, column: COLUMNS_BY_KEY[key] });
@@ -87,7 +90,7 @@ export function ScoreCell({ store, focus, studentId, column, studentName }) {
       autoComplete="off"
       selectTextOnFocus={Platform.OS === 'ios'}
       maxFontSizeMultiplier={1.4}
-      onChangeText={(text) => store.editCell({ studentId, column }, text)}
+      onChangeText={handleChangeText}
       onFocus={handleFocus}
       onKeyPress={handleKeyPress}
       onSubmitEditing={focus.moveToNextCell}

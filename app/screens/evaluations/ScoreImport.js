@@ -1,6 +1,8 @@
 import { dequal } from 'dequal/lite';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { listFieldChanges } from '@batchslate/functions/domain/fieldChanges';
+import { isEntered } from '@batchslate/functions/domain/results';
 import { PART_LABELS } from '@batchslate/functions/domain/scores';
 import { formatCount } from '@batchslate/functions/domain/text';
 import { ImportPreview, REFUSED_BADGE } from '../../components/ImportPreview';
@@ -19,11 +21,11 @@ const BADGES = {
   unchanged: { label: 'Unchanged' },
 };
 
-/** Returns the texts that an imported row changes. What the file does not give stays as in `gridRow`. */
-function buildImportEdit(gridRow, { remark, singlePart, ...marks }) {
+/** Returns the texts that an imported row changes. What the file does not give stays as in `entry`. */
+function buildImportEdit(entry, { remark, singlePart, ...marks }) {
   return {
     ...(marks.status && formatMarkTexts(marks)),
-    ...(singlePart && buildCellEdit(gridRow, singlePart.column, singlePart.text)),
+    ...(singlePart && buildCellEdit(entry, singlePart.column, singlePart.text)),
     ...(remark && { remark }),
   };
 }
@@ -31,9 +33,8 @@ function buildImportEdit(gridRow, { remark, singlePart, ...marks }) {
 /** Compares an imported row with the grid's; `edit` is set when the row would change it. */
 function previewRow(store, importedRow) {
   const { rowNumber, name, studentId, singlePart } = importedRow;
-  const gridRow = store.getRow(studentId);
-  const { values: current, entry, isLocked } = gridRow;
-  const texts = buildImportEdit(gridRow, importedRow);
+  const { values: current, entry, isLocked } = store.getRow(studentId);
+  const texts = buildImportEdit(entry, importedRow);
   const editedEntry = { ...entry, ...texts };
   const values = parseEntry(editedEntry, store.getState().sheet);
   const detail = values.error
@@ -51,8 +52,12 @@ function previewRow(store, importedRow) {
   }
 
   const edit = [studentId, texts];
-  if (current.error || current.status === 'blank') return { ...row, edit, badge: BADGES.new };
-  return { ...row, edit, badge: BADGES.changed, detail: `From ${formatResult(current)} to ${detail}` };
+  const replacedText =
+    !current.error && isEntered(current)
+      ? formatResult(current)
+      : joinDetails(...listFieldChanges(entry, texts).map(({ from }) => from));
+  if (!replacedText) return { ...row, edit, badge: BADGES.new };
+  return { ...row, edit, badge: BADGES.changed, detail: `From ${replacedText} to ${detail}` };
 }
 
 export function ScoreImport({ store, sheet, roster, onClose }) {

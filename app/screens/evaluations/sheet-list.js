@@ -26,6 +26,8 @@ function SheetRow({ sheet, version }) {
   const { enteredCount = 0, unexpectedCount = 0 } = progress ?? {};
   const total = Math.max(enteredCount, expectedCount + unexpectedCount);
   const badges = useSheetBadges(sheet);
+  const label =
+    unexpectedIds || enteredCount === 0 ? `${enteredCount} of ${total} entered` : `${enteredCount} entered`;
   const unknownLabel = useIsOnline() ? 'Loading…' : 'Progress not loaded';
   return (
     <ListRow
@@ -34,11 +36,7 @@ function SheetRow({ sheet, version }) {
       badges={badges}
       onPress={() => openSheet(navigation, sheet)}
     >
-      <Meter
-        value={enteredCount}
-        total={total}
-        label={progress ? `${enteredCount} of ${total} entered` : unknownLabel}
-      />
+      <Meter value={enteredCount} total={total} label={progress ? label : unknownLabel} />
     </ListRow>
   );
 }

@@ -1,5 +1,9 @@
 import { dequal } from 'dequal/lite';
-import { AUTHORED_TYPES, canEditAuthoredDocument } from '@batchslate/functions/domain/authoredDocuments';
+import {
+  AUTHORED_TYPES,
+  buildHistoryEntry,
+  canEditAuthoredDocument,
+} from '@batchslate/functions/domain/authoredDocuments';
 import { mergeEdits, pickFields } from '@batchslate/functions/domain/fieldChanges';
 import { LIMITS } from '@batchslate/functions/domain/limits';
 import { ABSENT_SCORE, BLANK_SCORE, parseParts, parseScore } from '@batchslate/functions/domain/scores';
@@ -7,8 +11,11 @@ import { getBaseVersion, matchesBaseVersion } from '@batchslate/functions/domain
 import { formatScore } from '../../utils/formatMarks';
 
 // An entry is one row of the grid as typed: the texts `{ score, creative, mcq, remark }`, and the
-// `base` version of the evaluation that the person saw when they began to edit it.
+// `base` version of the evaluation that the person saw when they began to edit it. If its texts
+// were copied from a later version, that is its `mergeBase`.
 
+const MARK_FIELDS = ['score', 'creative', 'mcq'];
+const TEXT_FIELDS = [...MARK_FIELDS, 'remark'];
 const BLANK_VALUES = { ...BLANK_SCORE, parts: null, remark: '' };
 
 export function formatMarkTexts({ status, score, parts }) {
@@ -31,27 +38,43 @@ function hasParts({ creative, mcq }) {
   return Boolean(creative || mcq);
 }
 
-/** A row has a total or parts, so typing in one clears the other. Erasing the parts restores a saved total. */
-export function buildCellEdit({ entry, evaluation }, column, text) {
+function hasBothParts({ creative, mcq }) {
+  return Boolean(creative && mcq);
+}
+
+/** Parts outrank a total. One that is not their sum stays under them, so erasing a mistyped part restores it. */
+export function buildCellEdit(entry, column, text) {
   if (column === 'score') return { score: text, creative: '', mcq: '' };
-  const savedEntry = buildEntry(evaluation);
-  const usesParts = hasParts({ ...entry, [column]: text }) || hasParts(savedEntry);
-  return { [column]: text, score: usesParts ? '' : savedEntry.score };
+  return { [column]: text, score: hasBothParts(entry) ? '' : entry.score };
+}
+
+/** Applies `texts` to a row's entry. activeRowChange.js explains `unseenChange`. */
+export function editEntry({ entry, evaluation, isChanged }, texts, unseenChange) {
+  if (isChanged) return { ...entry, ...texts };
+  const base = getBaseVersion(evaluation);
+  const versions = unseenChange ? { base: unseenChange.base, mergeBase: base } : { base };
+  return { ...pickFields(entry, TEXT_FIELDS), ...texts, ...versions };
+}
+
+export function omitEntries(entries, studentIds) {
+  const keptEntries = { ...entries };
+  for (const studentId of studentIds) delete keptEntries[studentId];
+  return keptEntries;
 }
 
 /** Puts `entry` on top of a colleague's `evaluation`, whose marks or remark stay if the entry left them alone. */
 export function rebaseEntry(entry, evaluation) {
-  const baseValues = evaluation.history?.find(({ saveId, at }) =>
-    matchesBaseVersion({ saveId, updatedAt: at }, entry.base),
+  const mergeBase = entry.mergeBase ?? entry.base;
+  const baseValues = [...(evaluation.history ?? []), buildHistoryEntry(evaluation)].find(({ saveId, at }) =>
+    matchesBaseVersion({ saveId, updatedAt: at }, mergeBase),
   );
+  const edited = pickFields(entry, TEXT_FIELDS);
   const latest = buildEntry(evaluation);
-  const versions = { base: buildEntry(baseValues), edited: entry, latest };
-  const isBaseKnown = Boolean(baseValues) || !entry.base;
+  const versions = { base: buildEntry(baseValues), edited, latest };
+  const isBaseKnown = Boolean(baseValues) || !mergeBase;
   // Two people can each correct one part, but a total cannot be mixed with parts.
-  const linkedFields = Object.values(versions).every(({ creative, mcq }) => creative && mcq)
-    ? []
-    : Object.keys(BLANK_EDIT);
-  return { ...(isBaseKnown ? mergeEdits(versions, linkedFields) : entry), base: latest.base };
+  const linkedFields = Object.values(versions).every(hasBothParts) ? [] : MARK_FIELDS;
+  return { ...(isBaseKnown ? mergeEdits(versions, linkedFields) : edited), base: latest.base };
 }
 
 export function parseEntry(entry, { split, totalMarks }) {

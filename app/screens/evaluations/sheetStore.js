@@ -1,21 +1,21 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand';
 import { isEntered } from '@batchslate/functions/domain/results';
-import { getBaseVersion } from '@batchslate/functions/domain/versions';
-import { buildCellEdit, buildEntry, createRowSelector, rebaseEntry } from './sheetEntries';
+import { detectActiveRowChange } from './activeRowChange';
+import {
+  buildCellEdit,
+  buildEntry,
+  createRowSelector,
+  editEntry,
+  omitEntries,
+  rebaseEntry,
+} from './sheetEntries';
 
 const UNDO_DEPTH = 100;
 
-/** Tells a change from another device from the queueing, confirmation or rejection of this one's save. */
-function isRemoteChange(previous, next) {
-  return Boolean(next) && next.saveId !== previous?.saveId && !next.pendingSaveId && !previous?.isWaiting;
-}
-
 /**
- * The editing state of one open sheet. `context` is `{ sheet, staff, evaluationsByStudentId, isLive }`.
- * - entries: by student id, only the rows that the person has edited.
- * - unseenChange: `{ studentId, base }` once the active row has changed under the cursor. The person
- *   is looking at a paper, so their next edit is based on the version before it, and conflicts.
+ * The editing state of one open sheet. `context` is `{ sheet, staff, evaluationsByStudentId, isLive }`;
+ * `entries` holds, by student id, only the rows that the person has edited.
  */
 export function createSheetStore(context, initialEntries = {}) {
   const store = createStore(() => ({
@@ -24,6 +24,7 @@ export function createSheetStore(context, initialEntries = {}) {
     undoSteps: [],
     activeCell: null,
     unseenChange: null,
+    arrivedSaveId: null,
     prefersParts: true,
     isDraftKept: true,
     saveError: null,
@@ -70,28 +71,35 @@ export function createSheetStore(context, initialEntries = {}) {
     const { unseenChange } = store.getState();
     const entries = { ...store.getState().entries };
     for (const [studentId, texts] of edits) {
-      const { entry, evaluation, isChanged } = getRow(studentId);
-      const savedEntry = buildEntry(evaluation);
-      const seenBase = unseenChange?.studentId === studentId ? unseenChange.base : savedEntry.base;
-      entries[studentId] = { ...entry, ...texts, base: isChanged ? entry.base : seenBase };
-      if (dequal(entries[studentId], savedEntry)) delete entries[studentId];
+      const row = getRow(studentId);
+      entries[studentId] = editEntry(row, texts, unseenChange?.studentId === studentId ? unseenChange : null);
+      if (dequal(entries[studentId], buildEntry(row.evaluation))) delete entries[studentId];
     }
     replaceEntries(entries, undoKey);
   }
 
   function editCell({ studentId, column }, text) {
-    editRows([[studentId, buildCellEdit(getRow(studentId), column, text)]], `${studentId}/${column}`);
+    editRows([[studentId, buildCellEdit(getRow(studentId).entry, column, text)]], `${studentId}/${column}`);
   }
 
   /** Drops the entries that equal what the server has, as when a colleague saved the same score. */
   function dropRedundantEntries() {
-    const { entries, activeCell, isLive } = store.getState();
-    const keptEntries = Object.entries(entries).filter(
-      ([studentId]) => studentId === activeCell?.studentId || getRow(studentId).isChanged,
+    const { entries, undoSteps, activeCell, isLive } = store.getState();
+    const isRedundant = ({ isChanged, evaluation }) => !isChanged && !evaluation?.isWaiting;
+    const studentIds = Object.keys(entries).filter(
+      (id) => id !== activeCell?.studentId && isRedundant(getRow(id)),
     );
-    if (isLive && keptEntries.length < Object.keys(entries).length) {
-      store.setState({ entries: Object.fromEntries(keptEntries) });
-    }
+    if (!isLive || studentIds.length === 0) return;
+    store.setState({
+      entries: omitEntries(entries, studentIds),
+      undoSteps: undoSteps.map((step) => ({
+        ...step,
+        entries: omitEntries(
+          step.entries,
+          studentIds.filter((id) => step.entries[id] === entries[id]),
+        ),
+      })),
+    });
   }
 
   /** `cell` is `{ studentId, column }` or null. Leaving a cell ends its undo step. */
@@ -100,6 +108,7 @@ export function createSheetStore(context, initialEntries = {}) {
     if (dequal(cell, activeCell)) return;
     store.setState({
       activeCell: cell,
+      arrivedSaveId: null,
       unseenChange: cell?.studentId === activeCell?.studentId ? unseenChange : null,
       undoSteps: undoSteps.map(({ entries }) => ({ entries })),
     });
@@ -107,14 +116,7 @@ export function createSheetStore(context, initialEntries = {}) {
   }
 
   function applyContext(nextContext) {
-    const { activeCell, unseenChange, evaluationsByStudentId } = store.getState();
-    const studentId = activeCell?.studentId;
-    const previous = evaluationsByStudentId.get(studentId);
-    const isUnseen = isRemoteChange(previous, nextContext.evaluationsByStudentId.get(studentId));
-    store.setState({
-      ...nextContext,
-      unseenChange: unseenChange ?? (isUnseen ? { studentId, base: getBaseVersion(previous) } : null),
-    });
+    store.setState({ ...nextContext, ...detectActiveRowChange(store.getState(), nextContext) });
   }
 
   function resolveConflicts(studentIds, { shouldKeepMine }) {

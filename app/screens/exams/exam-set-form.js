@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { requireScoresStayValid } from '@batchslate/functions/domain/examSets';
 import { examSetFieldsSchema } from '@batchslate/functions/domain/schemas/exams';
 import { formatCount } from '@batchslate/functions/domain/text';
+import { matchesBaseVersion } from '@batchslate/functions/domain/versions';
 import { BatchSelectField } from '../../components/form/BatchSelectField';
 import { DateField } from '../../components/form/DateTimeField';
 import { FieldPair } from '../../components/form/Field';
@@ -26,7 +27,10 @@ function ExamSetForm({ record, batchId = '' }) {
   const members = useRoster(record?.batchId).document?.members ?? {};
 
   function checkAndSave(fields, save) {
-    if (record) requireScoresStayValid({ stored: record, fields, evaluations, members });
+    // A stale form is left to the server, whose refusal offers to merge.
+    if (record && matchesBaseVersion(record, form.origin.base)) {
+      requireScoresStayValid({ stored: record, fields, evaluations, members });
+    }
     // The server builds `itemMarks` itself; this copy shows while the save is queued.
     return save({ fields: { ...fields, itemMarks: form.methods.getValues('itemMarks') } });
   }

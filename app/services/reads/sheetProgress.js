@@ -1,17 +1,16 @@
 import { splitIntoChunks } from '@batchslate/functions/domain/collections';
-import { LIMITS } from '@batchslate/functions/domain/limits';
 import { listExpectedMembers } from '@batchslate/functions/domain/sheets';
 import { countDocuments } from './serverReads';
 
 // Whoever was not in the batch on a sheet's date is "unexpected", and is part of its total only
 // once they are entered. Counting those rows costs a read for each chunk of their ids.
 
-// Firestore multiplies the ids by the two statuses of an entered row.
-const IDS_PER_READ = LIMITS.queryValues / 2;
+// A query may expand to 100 filters, and each id makes ten: five for each of two statuses.
+const IDS_PER_READ = 9;
 // Keeps a list of 50 tests within 150 reads.
 const UNEXPECTED_READ_BUDGET = 45;
 
-/** Gives each of `sheets` its `expectedCount` and, in order while the budget lasts, its `unexpectedIds`. */
+/** Gives each of `sheets` its `expectedCount` and its `unexpectedIds`, which are null past the budget. */
 export function planProgressReads(sheets, members) {
   let remainingReadCount = UNEXPECTED_READ_BUDGET;
   return sheets.map((sheet) => {
@@ -21,7 +20,7 @@ export function planProgressReads(sheets, members) {
     return {
       ...sheet,
       expectedCount: expectedMembers.size,
-      unexpectedIds: remainingReadCount >= 0 ? unexpectedIds : [],
+      unexpectedIds: remainingReadCount >= 0 ? unexpectedIds : null,
     };
   });
 }
@@ -30,7 +29,7 @@ export function planProgressReads(sheets, members) {
 export async function fetchSheetProgress({ batchId, sheetId, unexpectedIds }) {
   const enteredCount = await countDocuments('enteredEvaluations', { batchId, sheetId });
   const unexpectedCounts = await Promise.all(
-    splitIntoChunks(enteredCount > 0 ? unexpectedIds : [], IDS_PER_READ).map((studentIds) =>
+    splitIntoChunks(enteredCount > 0 && unexpectedIds ? unexpectedIds : [], IDS_PER_READ).map((studentIds) =>
       countDocuments('enteredEvaluationsOfStudents', { batchId, sheetId, studentIds }),
     ),
   );
