@@ -9,7 +9,7 @@ import { ABSENT_EDIT } from './sheetEntries';
 export function GridActions({ store, sheet, members, showsParts, onToggleParts, onImport }) {
   const createRouteAction = useRouteAction();
   const canUndo = useStore(store, (state) => state.undoSteps.length > 0);
-  const listConflicts = (state) => store.selectChangedRows(state).filter((row) => row.hasConflict);
+  const listConflicts = (state) => store.selectTotals(state).conflictingRows;
   const hasConflicts = useStore(store, (state) => listConflicts(state).length > 0);
   const canKeepMine = useStore(store, (state) => listConflicts(state).some((row) => !row.isLocked));
 

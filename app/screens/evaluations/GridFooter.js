@@ -14,7 +14,7 @@ import { listSheetSaves } from './useSheetStore';
 
 /** Returns the StatusLine props for unsaved edits, or null when there are none. */
 function selectDraftStatus(store, state) {
-  const changedRows = store.selectChangedRows(state);
+  const { changedRows, conflictingRows, invalidRows } = store.selectTotals(state);
   if (changedRows.length === 0) return null;
   if (!state.isDraftKept) {
     return {
@@ -24,9 +24,9 @@ function selectDraftStatus(store, state) {
     };
   }
 
-  const conflictCount = changedRows.filter((row) => row.hasConflict).length;
+  const conflictCount = conflictingRows.length;
   const isBeingCompleted = (row) => row.values.isIncomplete && row.studentId === state.activeCell?.studentId;
-  const errorCount = changedRows.filter((row) => row.values.error && !isBeingCompleted(row)).length;
+  const errorCount = invalidRows.filter((row) => !isBeingCompleted(row)).length;
   const problem =
     conflictCount > 0
       ? `${STALE_MESSAGE}: choose a value in ${formatCount(conflictCount, 'row')}`

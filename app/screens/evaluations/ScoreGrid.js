@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { isEntered } from '@batchslate/functions/domain/results';
@@ -28,14 +28,14 @@ const PART_COLUMNS = ['creative', 'mcq'];
 
 function EntryProgress({ store, sheet, members }) {
   const isLoading = useStoredDocuments(...getSheetQuery(sheet)).status === 'loading';
-  const enteredCount = useStore(store, store.selectEnteredCount);
+  const enteredCount = useStore(store, (state) => store.selectTotals(state).enteredCount);
   // Whoever was not in the batch on the sheet's date counts only once they are entered.
-  const total = useStore(
+  const unexpectedMembers = useMemo(() => members.filter(({ isExpected }) => !isExpected), [members]);
+  const excludedCount = useStore(
     store,
-    (state) =>
-      members.filter(({ id, isExpected }) => isExpected || isEntered(store.selectRow(state, id).values))
-        .length,
+    (state) => unexpectedMembers.filter(({ id }) => !isEntered(store.selectRow(state, id).values)).length,
   );
+  const total = members.length - excludedCount;
   const label = isLoading ? 'Loading saved scores…' : `${enteredCount} of ${total} entered`;
   return <Meter isInverse value={enteredCount} total={total} label={label} />;
 }
@@ -59,7 +59,7 @@ export const ScoreGrid = memo(function SheetScoreGrid({
 
   function saveOrShowProblem() {
     const hasProblem = (row) => row.values.error || row.hasConflict;
-    if (!store.selectChangedRows(store.getState()).some(hasProblem)) return onSave();
+    if (!store.selectTotals(store.getState()).changedRows.some(hasProblem)) return onSave();
     const problemRow = [...visibleMembers, ...members].map(({ id }) => store.getRow(id)).find(hasProblem);
     showEveryone();
     focus.focusCell({

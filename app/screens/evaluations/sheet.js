@@ -52,7 +52,7 @@ function Sheet({ sheet, batch, roster, evaluations }) {
     return <ScoreImport store={store} sheet={sheet} roster={roster} onClose={() => setView('scores')} />;
   }
   if (view === 'results') {
-    const hasDraft = store.selectChangedRows(store.getState()).length > 0;
+    const hasDraft = store.selectTotals(store.getState()).changedRows.length > 0;
     return (
       <SheetResults
         sheet={sheet}

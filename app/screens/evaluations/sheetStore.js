@@ -1,6 +1,5 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand';
-import { isEntered } from '@batchslate/functions/domain/results';
 import { detectActiveRowChange } from './activeRowChange';
 import {
   buildCellEdit,
@@ -10,6 +9,7 @@ import {
   omitEntries,
   rebaseEntry,
 } from './sheetEntries';
+import { createTotalsSelector } from './sheetTotals';
 
 const UNDO_DEPTH = 100;
 
@@ -31,30 +31,6 @@ export function createSheetStore(context, initialEntries = {}) {
   }));
   const selectRow = createRowSelector();
   const getRow = (studentId) => selectRow(store.getState(), studentId);
-
-  const changedRowsByState = new WeakMap();
-
-  function selectChangedRows(state) {
-    if (!changedRowsByState.has(state)) {
-      const rows = Object.keys(state.entries).map((studentId) => selectRow(state, studentId));
-      changedRowsByState.set(
-        state,
-        rows.filter((row) => row.isChanged),
-      );
-    }
-    return changedRowsByState.get(state);
-  }
-
-  function selectEnteredCount(state) {
-    const changedRows = selectChangedRows(state);
-    const savedCount = [...state.evaluationsByStudentId.values()].filter(isEntered).length;
-    const replacedCount = changedRows.filter(({ evaluation }) => isEntered(evaluation)).length;
-    return (
-      savedCount -
-      replacedCount +
-      changedRows.filter(({ values }) => !values.error && isEntered(values)).length
-    );
-  }
 
   /** Consecutive changes with one `undoKey`, such as the digits of a score, are undone together. */
   function replaceEntries(entries, undoKey) {
@@ -155,8 +131,7 @@ export function createSheetStore(context, initialEntries = {}) {
   return {
     ...store,
     selectRow,
-    selectChangedRows,
-    selectEnteredCount,
+    selectTotals: createTotalsSelector(selectRow),
     getRow,
     editRows,
     editCell,

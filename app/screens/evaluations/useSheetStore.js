@@ -30,8 +30,8 @@ async function saveChangedRows(store, label) {
   const state = store.getState();
   const { sheet } = state;
   const rows = store
-    .selectChangedRows(state)
-    .map(({ studentId, entry, values }) => ({ studentId, base: entry.base, ...values }));
+    .selectTotals(state)
+    .changedRows.map(({ studentId, entry, values }) => ({ studentId, base: entry.base, ...values }));
   const { batchId, examSetId, date } = sheet;
   const saveId =
     rows.length > 0 &&
